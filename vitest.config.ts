@@ -1,0 +1,21 @@
+import { defineConfig } from "vitest/config";
+
+const REFERENCE_TESTS = "**/*.reference.test.ts";
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "node",
+          include: ["**/*.test.ts"],
+          exclude: ["**/node_modules/**", REFERENCE_TESTS],
+        },
+      },
+      { extends: true, test: { name: "reference", include: [REFERENCE_TESTS] } },
+    ],
+  },
+});
