@@ -1,8 +1,11 @@
 import Type, { type Static } from "typebox";
 import {
+  CLOSED_OBJECT,
+  MediumText,
   NullableString,
   RecordNumber,
   Sha256,
+  ShortText,
   STUDY_RECORD_FIELDS,
   Timestamp,
   Uuid,
@@ -33,3 +36,29 @@ export const Photo = Type.Object({
   redactReason: NullableString,
 });
 export type Photo = Static<typeof Photo>;
+
+/** The file part of a multipart body. */
+export const FilePart = Type.String({ contentMediaType: "application/octet-stream" });
+
+/** The parts of a multipart request, in which every field is a string. */
+export const UploadPhotoBody = Type.Object(
+  {
+    id: Type.Optional(Uuid),
+    takenAt: Timestamp,
+    sha256: Sha256,
+    captureSource: Type.Optional(CaptureSource),
+    isCaptureTimeKnown: Type.Optional(Type.Enum(["true", "false"])),
+    caption: Type.Optional(MediumText),
+    node: Type.Optional(ShortText),
+    equipmentTag: Type.Optional(ShortText),
+    file: FilePart,
+  },
+  CLOSED_OBJECT,
+);
+export type UploadPhotoBody = Static<typeof UploadPhotoBody>;
+
+export const RedactPhotoBody = Type.Object(
+  { id: Type.Optional(Uuid), reason: MediumText },
+  CLOSED_OBJECT,
+);
+export type RedactPhotoBody = Static<typeof RedactPhotoBody>;

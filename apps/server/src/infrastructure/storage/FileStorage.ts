@@ -1,0 +1,17 @@
+import type { Readable } from "node:stream";
+
+/** The bytes to store, or a local file that holds them. */
+export type FileSource = Uint8Array | { path: string };
+
+/** The caller must consume or destroy `stream`. */
+export type OpenedFile = { stream: Readable; byteCount: number };
+
+/** Holds photos, drawings and exports. A key is a relative path that the server generates. */
+export type FileStorage = {
+  /** Replaces the file atomically, and resolves once it is durable. */
+  writeFile: (key: string, source: FileSource) => Promise<void>;
+  /** Returns null if no file has `key`. */
+  openFile: (key: string) => Promise<OpenedFile | null>;
+  /** Succeeds if no file has `key`. */
+  deleteFile: (key: string) => Promise<void>;
+};

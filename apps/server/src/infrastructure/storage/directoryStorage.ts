@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+import { copyFile, mkdir, open, rename, rm, unlink, writeFile } from "node:fs/promises";
+import path from "node:path";
+import type { FileStorage } from "./FileStorage";
+
+function isMissingFileError(error: unknown): boolean {
+  return (error as NodeJS.ErrnoException).code === "ENOENT";
+}
+
+/** Flushes a file's contents, or a directory's entries, to the disk. */
+async function syncPath(targetPath: string): Promise<void> {
+  const handle = await open(targetPath, "r");
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+async function createDurableDirectory(directory: string): Promise<void> {
+  const firstCreatedDirectory = await mkdir(directory, { recursive: true, mode: 0o700 });
+  if (firstCreatedDirectory === undefined) return;
+  for (
+    let entry = directory;
+    entry.startsWith(firstCreatedDirectory);
+    entry = path.dirname(entry)
+  ) {
+    await syncPath(path.dirname(entry));
+  }
+}
+
+export function createDirectoryStorage(directory: string): FileStorage {
+  const rootDirectory = path.resolve(directory);
+
+  function resolveKey(key: string): string {
+    const filePath = path.resolve(rootDirectory, key);
+    if (!filePath.startsWith(rootDirectory + path.sep)) {
+      throw new Error(`key ${JSON.stringify(key)} is outside the storage directory`);
+    }
+    return filePath;
+  }
+
+  return {
+    async writeFile(key, source) {
+      const filePath = resolveKey(key);
+      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+      await createDurableDirectory(path.dirname(filePath));
+      try {
+        if (source instanceof Uint8Array) await writeFile(temporaryPath, source, { mode: 0o600 });
+        else await copyFile(source.path, temporaryPath);
+        await syncPath(temporaryPath);
+        await rename(temporaryPath, filePath);
+      } catch (error) {
+        await rm(temporaryPath, { force: true });
+        throw error;
+      }
+      await syncPath(path.dirname(filePath));
+    },
+
+    async openFile(key) {
+      const handle = await open(resolveKey(key), "r").catch((error: unknown) => {
+        if (isMissingFileError(error)) return null;
+        throw error;
+      });
+      if (handle === null) return null;
+      try {
+        const { size } = await handle.stat();
+        return { stream: handle.createReadStream(), byteCount: size };
+      } catch (error) {
+        await handle.close();
+        throw error;
+      }
+    },
+
+    async deleteFile(key) {
+      const filePath = resolveKey(key);
+      try {
+        await unlink(filePath);
+        await syncPath(path.dirname(filePath));
+      } catch (error) {
+        if (!isMissingFileError(error)) throw error;
+      }
+    },
+  };
+}
