@@ -1,5 +1,21 @@
 import Type, { type Static } from "typebox";
-import { Nullable, NullableString, Timestamp, Uuid } from "./primitives";
+import { isEmailValid } from "../credentials";
+import { TEXT_LIMITS } from "../limits";
+import {
+  CLOSED_OBJECT,
+  Nullable,
+  NullableString,
+  ShortText,
+  Text,
+  Timestamp,
+  Uuid,
+} from "./primitives";
+
+export const Email = Type.Refine(
+  Type.String({ description: "Compared without case or surrounding whitespace" }),
+  isEmailValid,
+  () => "must be one email address",
+);
 
 export const Plan = Type.Enum(["basic", "professional", "team"]);
 export type Plan = Static<typeof Plan>;
@@ -55,6 +71,14 @@ export const InvitationRecord = Type.Object({
 });
 export type InvitationRecord = Static<typeof InvitationRecord>;
 
+export const Invitation = Type.Object({
+  ...InvitationRecord.properties,
+  /** Null once the invitation has been accepted or revoked. */
+  email: NullableString,
+  workspaceName: Type.String(),
+});
+export type Invitation = Static<typeof Invitation>;
+
 export const ApiKey = Type.Object({
   id: Uuid,
   workspaceId: Uuid,
@@ -65,6 +89,13 @@ export const ApiKey = Type.Object({
   revokedAt: Nullable(Timestamp),
 });
 export type ApiKey = Static<typeof ApiKey>;
+
+export const CreatedApiKey = Type.Object({
+  ...ApiKey.properties,
+  /** Null on a replay: the server stores only the secret's hash. */
+  secret: NullableString,
+});
+export type CreatedApiKey = Static<typeof CreatedApiKey>;
 
 export const Entitlement = Type.Object({
   plan: Plan,
@@ -78,3 +109,41 @@ export const Entitlement = Type.Object({
   manageUrl: NullableString,
 });
 export type Entitlement = Static<typeof Entitlement>;
+
+export const CreateWorkspaceBody = Type.Object({
+  id: Type.Optional(Uuid),
+  name: Text(TEXT_LIMITS.workspaceName),
+  isEngineer: Type.Boolean(),
+});
+export type CreateWorkspaceBody = Static<typeof CreateWorkspaceBody>;
+
+export const UpdateMembershipBody = Type.Object(
+  {
+    role: Type.Optional(MembershipRole),
+    isEngineer: Type.Optional(Type.Boolean()),
+    active: Type.Optional(Type.Boolean()),
+    company: Type.Optional(Nullable(ShortText)),
+    discipline: Type.Optional(Nullable(ShortText)),
+  },
+  CLOSED_OBJECT,
+);
+export type UpdateMembershipBody = Static<typeof UpdateMembershipBody>;
+
+export const CreateInvitationBody = Type.Object({
+  id: Type.Optional(Uuid),
+  email: Email,
+  role: MembershipRole,
+  isEngineer: Type.Boolean(),
+});
+export type CreateInvitationBody = Static<typeof CreateInvitationBody>;
+
+export const CreateApiKeyBody = Type.Object({ id: Type.Optional(Uuid), name: ShortText });
+export type CreateApiKeyBody = Static<typeof CreateApiKeyBody>;
+
+export const SubscriptionUpdate = Type.Object({
+  plan: Plan,
+  subscriptionStatus: SubscriptionStatus,
+  statusChangedAt: Type.Optional(Timestamp),
+  billingCustomerId: Type.Optional(ShortText),
+});
+export type SubscriptionUpdate = Static<typeof SubscriptionUpdate>;
