@@ -1,0 +1,97 @@
+import { hex } from "@scure/base";
+import canonicalize from "canonicalize";
+import type { AuditCrypto } from "./crypto";
+import { hashLeaf } from "./merkle";
+
+export const EVENT_VERSION = 1;
+
+export type ActorType = "user" | "api_key" | "operator";
+
+/** The part of an event that is a leaf of the tree. */
+export type Envelope = {
+  version: typeof EVENT_VERSION;
+  id: string;
+  workspaceId: string;
+  /** Null in a workspace's log. */
+  studyId: string | null;
+  sequence: number;
+  /** Null for the operator. */
+  actorId: string | null;
+  action: string;
+  targetId: string;
+  at: string;
+  payloadHash: string;
+};
+
+export type Payload = {
+  salt: string;
+  actorName: string;
+  actorType: ActorType;
+  recordType: string;
+  /** The record's logged fields after the change. */
+  record: Record<string, unknown>;
+  /** The earlier values of the changed fields; null for a creation. */
+  previousValues: Record<string, unknown> | null;
+  reason: string | null;
+  /** The device's time, for work that was queued. */
+  occurredAt: string | null;
+};
+
+export type AuditEvent = Envelope & { payload: Payload };
+
+export type EncodedEvent = {
+  envelope: Envelope;
+  envelopeText: string;
+  payloadText: string;
+  leafHash: Uint8Array;
+};
+
+/** Returns RFC 8785 JSON. `undefined` is encoded as `null`. */
+export function encodeCanonicalJson(value: unknown): string {
+  return canonicalize(value) ?? "null";
+}
+
+export function hashPayloadText(payloadText: string, crypto: AuditCrypto): string {
+  return hex.encode(crypto.hashSha256(payloadText));
+}
+
+export function encodeEvent(
+  fields: Omit<Envelope, "version" | "payloadHash">,
+  payload: Payload,
+  crypto: AuditCrypto,
+): EncodedEvent {
+  const payloadText = encodeCanonicalJson(payload);
+  const envelope: Envelope = {
+    ...fields,
+    version: EVENT_VERSION,
+    payloadHash: hashPayloadText(payloadText, crypto),
+  };
+  const envelopeText = encodeCanonicalJson(envelope);
+  return { envelope, envelopeText, payloadText, leafHash: hashLeaf(envelopeText, crypto) };
+}
+
+/** Lists the fields whose JSON values differ. A field that one side lacks counts as null. */
+export function listDifferingFields(
+  left: Readonly<Record<string, unknown>>,
+  right: Readonly<Record<string, unknown>>,
+): string[] {
+  const differs = (field: string): boolean =>
+    left[field] !== right[field] &&
+    encodeCanonicalJson(left[field]) !== encodeCanonicalJson(right[field]);
+  return [
+    ...Object.keys(left).filter(differs),
+    ...Object.keys(right).filter((field) => !(field in left) && differs(field)),
+  ];
+}
+
+export function getPreviousValues(
+  previous: Readonly<Record<string, unknown>> | null,
+  record: Readonly<Record<string, unknown>>,
+): Payload["previousValues"] {
+  if (previous === null) return null;
+  return Object.fromEntries(
+    listDifferingFields(previous, record)
+      .filter((field) => field !== "lastSequence")
+      .map((field) => [field, previous[field] ?? null]),
+  );
+}
