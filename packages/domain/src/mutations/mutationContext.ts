@@ -1,0 +1,48 @@
+import { createValidationError, DomainError } from "../errors";
+import type { Principal } from "../permissions";
+import type { StudyRecordByType } from "../recordChange";
+import type { LookupRecordType, Member, StudyReader } from "./studyLookup";
+
+export type MutationContext = {
+  lookup: StudyReader;
+  actor: Member;
+  principal: Principal;
+  /** The device's time of the action, in UTC. */
+  occurredAt: string;
+};
+
+export function requireRecord<Type extends LookupRecordType>(
+  lookup: StudyReader,
+  recordType: Type,
+  id: string,
+): StudyRecordByType[Type] {
+  const record = lookup.getRecord(recordType, id);
+  if (!record) throw new DomainError("not_found", `${recordType} ${id} is not in this study`);
+  return record;
+}
+
+export function requireActiveMember(lookup: StudyReader, userId: string, path: string): Member {
+  const member = lookup.getMember(userId);
+  if (!member?.active) {
+    throw createValidationError({ path, message: `user ${userId} is not an active member` });
+  }
+  return member;
+}
+
+/** The common fields of a new record. The write path assigns `lastSequence`. */
+export function createRecordFields(
+  lookup: StudyReader,
+  id: string,
+): { id: string; studyId: string; lastSequence: number } {
+  if (lookup.isIdUsed(id)) throw new DomainError("id_conflict", `id ${id} is already in use`);
+  return { id, studyId: lookup.getStudy().id, lastSequence: 0 };
+}
+
+/** Converts an RFC 3339 time to the form in which it is stored, so that times compare as text. */
+export function normalizeTimestamp(timestamp: string, path: string): string {
+  const instant = new Date(timestamp);
+  if (Number.isNaN(instant.getTime())) {
+    throw createValidationError({ path, message: `${timestamp} is not a representable time` });
+  }
+  return instant.toISOString();
+}
