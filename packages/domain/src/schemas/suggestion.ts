@@ -1,4 +1,5 @@
 import Type, { type Static } from "typebox";
+import { SUGGESTION_KINDS } from "../suggestions/kinds";
 import {
   Nullable,
   NullableString,
@@ -9,10 +10,10 @@ import {
   Uuid,
 } from "./primitives";
 
-export const SuggestionKind = Type.Enum(["cause", "consequence", "safeguard", "recommendation"]);
+export const SuggestionKind = Type.Enum(SUGGESTION_KINDS);
 export type SuggestionKind = Static<typeof SuggestionKind>;
 
-const Fraction = Type.Number({ minimum: 0, maximum: 1 });
+export const Fraction = Type.Number({ minimum: 0, maximum: 1 });
 
 /** A rectangle in fractions of the drawing's width and height. */
 export const Region = Type.Object({ x: Fraction, y: Fraction, width: Fraction, height: Fraction });

@@ -13,12 +13,17 @@ export function indexSuccessors(suggestions: readonly Suggestion[]): Map<string,
   return successorById;
 }
 
-/** Returns the study's AI content: accepted suggestions with no decided successor, by number. */
-export function listAcceptedItems(suggestions: readonly Suggestion[]): Suggestion[] {
+/** Returns the decided suggestions that have no decided successor, by number. */
+export function listStandingDecisions(suggestions: readonly Suggestion[]): Suggestion[] {
   const successorById = indexSuccessors(suggestions);
   return suggestions
-    .filter(({ id, state }) => state === "accepted" && !isDecided(successorById.get(id)))
+    .filter((suggestion) => isDecided(suggestion) && !isDecided(successorById.get(suggestion.id)))
     .sort((first, second) => (first.number ?? 0) - (second.number ?? 0));
+}
+
+/** Returns the only suggestions that count as study content, by number. */
+export function listAcceptedItems(suggestions: readonly Suggestion[]): Suggestion[] {
+  return listStandingDecisions(suggestions).filter(({ state }) => state === "accepted");
 }
 
 /**

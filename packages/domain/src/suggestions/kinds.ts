@@ -1,0 +1,1 @@
+export const SUGGESTION_KINDS = ["cause", "consequence", "safeguard", "recommendation"] as const;
