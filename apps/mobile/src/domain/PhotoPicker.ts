@@ -1,9 +1,9 @@
-export type PickedImage = {
-  /** A temporary address, which does not survive a restart. */
-  uri: string;
-  fileName: string;
-  /** The capture time in the file's own metadata, or null if it has none. */
-  capturedAt: string | null;
+/** `uri` is the address of the picker's temporary copy. */
+export type PickedImageReference = { uri: string; fileName: string };
+
+export type PickedImage = PickedImageReference & {
+  /** Returns the capture time in the file's own metadata, or null if it has none. */
+  readCaptureTime: () => Promise<string | null>;
   /** Deletes the picker's copy, which still has its location and other metadata. */
   release: () => void;
 };
@@ -14,6 +14,8 @@ export type PhotoPicker = {
   chooseFromLibrary: () => Promise<PickedImage[]>;
   /** Returns, once, what was picked while the operating system had terminated the app. */
   getPendingImages: () => Promise<PickedImage[]>;
+  /** Returns an image that was picked before a restart, or null if its copy did not survive. */
+  reopenImage: (reference: PickedImageReference) => PickedImage | null;
 };
 
 export class CameraPermissionError extends Error {

@@ -1,0 +1,44 @@
+import type { PhotoPicker, PickedImage } from "../../domain/PhotoPicker";
+
+function toPickedImage(file: File): PickedImage {
+  const uri = URL.createObjectURL(file);
+  return {
+    uri,
+    fileName: file.name,
+    async readCaptureTime() {
+      const { readImageMetadata } = await import("../media/imageMetadata");
+      return (await readImageMetadata(await file.arrayBuffer())).capturedAt;
+    },
+    release: () => URL.revokeObjectURL(uri),
+  };
+}
+
+/** expo-image-picker's browser version loads every chosen file at once to measure it. */
+function openFileInput(attributes: Record<string, string>): Promise<PickedImage[]> {
+  const input = document.createElement("input");
+  for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
+  input.type = "file";
+  input.hidden = true;
+  // Safari on iOS delivers no event to an input outside the document.
+  document.body.append(input);
+
+  return new Promise((resolve) => {
+    function handleResult(): void {
+      input.remove();
+      resolve(Array.from(input.files ?? [], toPickedImage));
+    }
+    input.addEventListener("change", handleResult, { once: true });
+    input.addEventListener("cancel", handleResult, { once: true });
+    input.click();
+  });
+}
+
+export function createWebPhotoPicker(): PhotoPicker {
+  return {
+    takePhoto: () => openFileInput({ accept: "image/*", capture: "environment" }),
+    chooseFromLibrary: () => openFileInput({ accept: "image/*,.heic,.heif", multiple: "" }),
+    getPendingImages: () => Promise.resolve([]),
+    // A blob: address ends with its page.
+    reopenImage: () => null,
+  };
+}
