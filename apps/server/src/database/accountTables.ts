@@ -19,7 +19,7 @@ export type AccountTables = {
     isWeeklyMailEnabled: Generated<boolean>;
     createdAt: Generated<string>;
   };
-  authTokens: {
+  auth_tokens: {
     id: string;
     userId: string;
     tokenHash: string;
@@ -27,7 +27,7 @@ export type AccountTables = {
     createdAt: string;
     lastUsedAt: string;
   };
-  signInCodes: {
+  sign_in_codes: {
     id: string;
     email: string;
     /** Null until the mail job has generated the code. */
@@ -36,9 +36,9 @@ export type AccountTables = {
     isUsed: Generated<boolean>;
     createdAt: string;
   };
-  passwordFailures: { id: Generated<number>; email: string; createdAt: string };
+  password_failures: { id: Generated<number>; email: string; createdAt: string };
   workspaces: Workspace;
   memberships: MembershipRecord;
   invitations: InvitationRecord & { email: string | null };
-  apiKeys: ApiKey & { secretHash: string | null };
+  api_keys: ApiKey & { secretHash: string | null };
 };
