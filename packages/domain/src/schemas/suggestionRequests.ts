@@ -12,7 +12,6 @@ const RegionInput = Type.Refine(
 );
 
 const SuggestionInput = Type.Object({
-  id: Type.Optional(Uuid),
   kind: SuggestionKind,
   text: LongText,
   drawingRef: ShortText,

@@ -8,7 +8,9 @@ const MAX_VALUE_LENGTH = 120;
 
 const MESSAGE_BY_CODE: Record<ImportIssueCode, (column: string, value: string) => string> = {
   file_undecodable: () => 'file encoding is not UTF-8; save it as "CSV UTF-8", XLSX or JSON',
-  json_invalid: (_, value) => `file is not a valid JSON array of suggestions: ${value}`,
+  json_invalid: (_, value) =>
+    `file is not a valid JSON array of suggestions: ${value} ` +
+    "(JSON allows no comment, trailing comma, NaN or Infinity)",
   workbook_unreadable: (_, value) => `file is not a readable XLSX workbook: ${value}`,
   multiple_sheets: (_, value) => `several sheets hold suggestions (${value}); keep one per file`,
   no_rows: () => "file is empty or has no suggestion rows",
@@ -58,5 +60,5 @@ export function createImportError(issues: readonly ImportIssue[]): DomainError {
 /** Returns the error for a fault of the whole file. */
 export function createFileError(code: ImportIssueCode, cause: unknown = ""): DomainError {
   const value = cause instanceof Error ? cause.message : String(cause);
-  return createImportError([createIssue(code, { value })]);
+  return createImportError([createIssue(code, { value: value.replace(/\s+/g, " ") })]);
 }
