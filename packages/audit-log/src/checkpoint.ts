@@ -59,6 +59,18 @@ export function openCheckpoint(
   return { ...checkpoint, verifierKey: verifyNote(note, verifierKeys, crypto) };
 }
 
+/** As `openCheckpoint`, but returns the error. */
+export function tryOpenCheckpoint(
+  ...parameters: Parameters<typeof openCheckpoint>
+): ReturnType<typeof openCheckpoint> | AuditLogError {
+  try {
+    return openCheckpoint(...parameters);
+  } catch (error) {
+    if (error instanceof AuditLogError) return error;
+    throw error;
+  }
+}
+
 /** Throws unless `head.frontier` is the tree that `head.checkpoint` signs. */
 export function verifyLogHead(
   { checkpoint, frontier }: { checkpoint: string; frontier: Frontier },

@@ -48,10 +48,14 @@ export function parseNote(signedNote: string): Note {
   };
 }
 
+function formatNote(text: string, { keyName, keyId, signature }: NoteSignature): string {
+  return `${text}\n— ${keyName} ${base64.encode(concatenateBytes([hex.decode(keyId), signature]))}\n`;
+}
+
 /** `text` must end with a newline. */
 export function signNote(text: string, { verifierKey, signMessage }: Signer): string {
-  const signature = concatenateBytes([hex.decode(verifierKey.id), signMessage(utf8.decode(text))]);
-  return `${text}\n— ${verifierKey.name} ${base64.encode(signature)}\n`;
+  const signature = signMessage(utf8.decode(text));
+  return formatNote(text, { keyName: verifierKey.name, keyId: verifierKey.id, signature });
 }
 
 function matchesKey({ keyName, keyId }: NoteSignature, verifierKey: VerifierKey): boolean {
@@ -61,6 +65,14 @@ function matchesKey({ keyName, keyId }: NoteSignature, verifierKey: VerifierKey)
 /** Returns whether a signature line names `verifierKey`, without verifying the signature. */
 export function isSignedBy(signedNote: string, verifierKey: VerifierKey): boolean {
   return parseNote(signedNote).signatures.some((signature) => matchesKey(signature, verifierKey));
+}
+
+/** Removes every signature line but that of `verifierKey`, since anyone can add lines to a note. */
+export function removeOtherSignatures(signedNote: string, verifierKey: VerifierKey): string {
+  const { text, signatures } = parseNote(signedNote);
+  const signature = signatures.find((candidate) => matchesKey(candidate, verifierKey));
+  if (!signature) throw new AuditLogError("key_unknown", `key ${verifierKey.id} did not sign`);
+  return formatNote(text, signature);
 }
 
 /**
