@@ -3,7 +3,7 @@ import { getPrincipal, type Principal } from "../permissions";
 import type { Mutation, MutationData, MutationType } from "../schemas/mutation";
 import { addComment } from "./addComment";
 import { markAttendance } from "./markAttendance";
-import { normalizeTimestamp, type MutationContext } from "./mutationContext";
+import type { MutationContext } from "./mutationContext";
 import { answerQuestion, parkQuestion, updateQuestion } from "./questionMutations";
 import { addRecommendation, updateRecommendation } from "./recommendationMutations";
 import { cancelSession, closeSession, startSession } from "./sessionMutations";
@@ -59,7 +59,7 @@ export function applyMutation<Type extends MutationType>(
       lookup,
       actor,
       principal: readPrincipal(lookup, actor),
-      occurredAt: normalizeTimestamp(mutation.occurredAt, "/occurredAt"),
+      occurredAt: mutation.occurredAt,
     };
     return { status: "applied", changes: [RULE_BY_TYPE[mutation.type](context, mutation.data)] };
   } catch (error) {

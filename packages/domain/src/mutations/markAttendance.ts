@@ -39,12 +39,12 @@ function resolveAttendee(lookup: StudyReader, data: MarkData): Attendee {
   }
   const member = userId ? lookup.getMember(userId) : undefined;
   if (!member) {
-    throw createValidationError({ path: "/data/userId", message: `${userId} is not a member` });
+    throw createValidationError({ path: "data.userId", message: `${userId} is not a member` });
   }
   const expectedId = getAttendanceId(data.sessionId, member);
   if (data.attendanceId !== expectedId) {
     throw createValidationError({
-      path: "/data/attendanceId",
+      path: "data.attendanceId",
       message: `must be ${expectedId}, the UUIDv5 of userId in the namespace sessionId`,
     });
   }
@@ -66,7 +66,7 @@ function createAttendance(context: MutationContext, data: MarkData): Attendance 
   const register = lookup.listAttendances("sessionId", data.sessionId);
   if (register.length >= MAX_ATTENDEES_PER_SESSION) {
     throw createValidationError({
-      path: "/data/sessionId",
+      path: "data.sessionId",
       message: `already has MAX_ATTENDEES_PER_SESSION ${MAX_ATTENDEES_PER_SESSION} attendees`,
     });
   }
@@ -88,7 +88,7 @@ function updateAttendance(
     normalizeName(previous.guestName ?? "") === normalizeName(data.guestName ?? "");
   if (!isSameAttendee) {
     throw createValidationError({
-      path: "/data/attendanceId",
+      path: "data.attendanceId",
       message: "belongs to another attendee or session",
     });
   }
@@ -112,7 +112,7 @@ export function markAttendance(
 ): RecordChange<"attendance"> {
   if (Boolean(data.userId) === Boolean(data.guestName)) {
     throw createValidationError({
-      path: "/data",
+      path: "data",
       message: "must have exactly one of userId and guestName",
     });
   }

@@ -7,7 +7,7 @@ export type MutationContext = {
   lookup: StudyReader;
   actor: Member;
   principal: Principal;
-  /** The device's time of the action, in UTC. */
+  /** The device's time of the action. Times have the form of `toISOString` and compare as text. */
   occurredAt: string;
 };
 
@@ -36,13 +36,4 @@ export function createRecordFields(
 ): { id: string; studyId: string; lastSequence: number } {
   if (lookup.isIdUsed(id)) throw new DomainError("id_conflict", `id ${id} is already in use`);
   return { id, studyId: lookup.getStudy().id, lastSequence: 0 };
-}
-
-/** Converts an RFC 3339 time to the form in which it is stored, so that times compare as text. */
-export function normalizeTimestamp(timestamp: string, path: string): string {
-  const instant = new Date(timestamp);
-  if (Number.isNaN(instant.getTime())) {
-    throw createValidationError({ path, message: `${timestamp} is not a representable time` });
-  }
-  return instant.toISOString();
 }

@@ -48,13 +48,13 @@ function resolveOwner(
 function assertValidOutcome({ status, outcome, closedNote }: Recommendation): void {
   if (outcome !== null && status !== "closed") {
     throw createValidationError({
-      path: "/data/changes/outcome",
+      path: "data.changes.outcome",
       message: `must be null while status is ${status}`,
     });
   }
   if (isClosedNoteRequired(outcome) && closedNote === null) {
     throw createValidationError({
-      path: "/data/changes/closedNote",
+      path: "data.changes.closedNote",
       message: `is required for outcome ${outcome}`,
     });
   }
@@ -65,7 +65,7 @@ function assertValidEvidence(lookup: StudyReader, photoIds: readonly string[]): 
     const photo = requireRecord(lookup, "photo", photoId);
     if (photo.withdrawReason !== null || photo.redactReason !== null) {
       throw createValidationError({
-        path: "/data/changes/photoIds",
+        path: "data.changes.photoIds",
         message: `photo ${photoId} is withdrawn or redacted`,
       });
     }
@@ -81,7 +81,7 @@ export function addRecommendation(
   const record = createRecommendation({
     ...data,
     ...createRecordFields(lookup, data.recommendationId),
-    ...resolveOwner(lookup, NO_OWNER, data, "/data/ownerId"),
+    ...resolveOwner(lookup, NO_OWNER, data, "data.ownerId"),
     createdBy: actor.userId,
     createdByName: actor.displayName,
     createdAt: occurredAt,
@@ -110,7 +110,7 @@ export function updateRecommendation(
     ...previous,
     ...(isReopened && { outcome: null, closedNote: null }),
     ...changes,
-    ...resolveOwner(lookup, previous, changes, "/data/changes/ownerId"),
+    ...resolveOwner(lookup, previous, changes, "data.changes.ownerId"),
     originalDueDate: previous.originalDueDate ?? changes.dueDate ?? null,
     photoIds: [...new Set(changes.photoIds ?? previous.photoIds)],
     updatedAt: occurredAt,
@@ -118,7 +118,7 @@ export function updateRecommendation(
 
   if (!reason && isReasonRequired(previous, record)) {
     throw createValidationError({
-      path: "/data/reason",
+      path: "data.reason",
       message: "is required to change text, to reopen, or to clear dueDate or move it later",
     });
   }

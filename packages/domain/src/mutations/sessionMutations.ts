@@ -5,12 +5,7 @@ import type { RecordChange } from "../recordChange";
 import { areRegistersEqual, getExpectedRegister, validateRegister } from "../register";
 import type { MutationData } from "../schemas/mutation";
 import type { Session } from "../schemas/session";
-import {
-  createRecordFields,
-  normalizeTimestamp,
-  requireRecord,
-  type MutationContext,
-} from "./mutationContext";
+import { createRecordFields, requireRecord, type MutationContext } from "./mutationContext";
 
 /** Returns the session if the actor may change it and its register is not locked. */
 export function requireOpenSession(context: MutationContext, sessionId: string): Session {
@@ -43,7 +38,7 @@ export function startSession(
   assertPermission(principal, "session.manage");
   if (!isRfcUuid(data.sessionId)) {
     throw createValidationError({
-      path: "/data/sessionId",
+      path: "data.sessionId",
       message: "must be an RFC 9562 UUID, because it is the namespace of attendance ids",
     });
   }
@@ -82,22 +77,20 @@ export function closeSession(
       violations,
     });
   }
+  if (data.endedAt && data.endedAt < previous.startedAt) {
+    throw createValidationError({
+      path: "data.endedAt",
+      message: `must not be before startedAt ${previous.startedAt}`,
+    });
+  }
 
   const record: Session = {
     ...previous,
     ...createEndFields(context, previous),
+    ...(data.endedAt && { endedAt: data.endedAt }),
     state: "closed",
     nodes: [...new Set(data.nodes)],
   };
-  if (data.endedAt) {
-    record.endedAt = normalizeTimestamp(data.endedAt, "/data/endedAt");
-    if (record.endedAt < previous.startedAt) {
-      throw createValidationError({
-        path: "/data/endedAt",
-        message: `must not be before startedAt ${previous.startedAt}`,
-      });
-    }
-  }
   return { recordType: "session", action: "session.closed", record, previous };
 }
 

@@ -38,7 +38,7 @@ export function assertExpectedValues(
   const issues = fields
     .filter((field) => expectedValues[field] === undefined)
     .map((field) => ({
-      path: `/data/expectedValues/${field}`,
+      path: `data.expectedValues.${field}`,
       message: "is required for a changed field",
     }));
   if (issues.length > 0) throw createValidationError(...issues);

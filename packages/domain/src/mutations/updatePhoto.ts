@@ -13,7 +13,7 @@ export function updatePhoto(
   assertPermission(principal, "photo.correct", previous);
   if (changes.withdrawReason === null) {
     throw createValidationError({
-      path: "/data/changes/withdrawReason",
+      path: "data.changes.withdrawReason",
       message: "must not be null: a withdrawal is final",
     });
   }

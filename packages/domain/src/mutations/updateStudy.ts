@@ -19,7 +19,7 @@ export function updateStudy(
   const record = { ...previous, ...changes };
   if (changes.nodes) record.nodes = [...new Set(changes.nodes)];
   if (record.chairId !== previous.chairId) {
-    const chair = requireActiveMember(lookup, record.chairId, "/data/changes/chairId");
+    const chair = requireActiveMember(lookup, record.chairId, "data.changes.chairId");
     record.chairName = chair.displayName;
   }
   return { recordType: "study", action: "study.updated", record, previous, reason };
