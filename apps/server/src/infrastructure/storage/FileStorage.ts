@@ -14,4 +14,6 @@ export type FileStorage = {
   openFile: (key: string) => Promise<OpenedFile | null>;
   /** Succeeds if no file has `key`. */
   deleteFile: (key: string) => Promise<void>;
+  /** Lists the keys that start with `keyPrefix` and have no further slash. */
+  listKeys: (keyPrefix: string) => Promise<string[]>;
 };

@@ -21,6 +21,7 @@ export async function createFileStorage(settings: StorageSettings): Promise<File
   return {
     writeFile: (key, source) => storage.writeFile(key, source).catch(throwUnavailableError),
     openFile: (key) => storage.openFile(key).catch(throwUnavailableError),
+    listKeys: (keyPrefix) => storage.listKeys(keyPrefix).catch(throwUnavailableError),
     deleteFile: (key) => storage.deleteFile(key).catch(throwUnavailableError),
   };
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { copyFile, mkdir, open, rename, rm, unlink, writeFile } from "node:fs/promises";
+import { copyFile, mkdir, open, readdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { FileStorage } from "./FileStorage";
 
-function isMissingFileError(error: unknown): boolean {
-  return (error as NodeJS.ErrnoException).code === "ENOENT";
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code !== "ENOENT") throw error;
+  return null;
 }
 
 /** Flushes a file's contents, or a directory's entries, to the disk. */
@@ -58,10 +59,7 @@ export function createDirectoryStorage(directory: string): FileStorage {
     },
 
     async openFile(key) {
-      const handle = await open(resolveKey(key), "r").catch((error: unknown) => {
-        if (isMissingFileError(error)) return null;
-        throw error;
-      });
+      const handle = await open(resolveKey(key), "r").catch(ignoreMissingFile);
       if (handle === null) return null;
       try {
         const { size } = await handle.stat();
@@ -72,14 +70,21 @@ export function createDirectoryStorage(directory: string): FileStorage {
       }
     },
 
+    async listKeys(keyPrefix) {
+      const directoryKey = keyPrefix.slice(0, keyPrefix.lastIndexOf("/") + 1);
+      const entries = await readdir(resolveKey(directoryKey), { withFileTypes: true }).catch(
+        ignoreMissingFile,
+      );
+      return (entries ?? [])
+        .filter((entry) => entry.isFile())
+        .map((entry) => directoryKey + entry.name)
+        .filter((key) => key.startsWith(keyPrefix));
+    },
+
     async deleteFile(key) {
       const filePath = resolveKey(key);
-      try {
-        await unlink(filePath);
-        await syncPath(path.dirname(filePath));
-      } catch (error) {
-        if (!isMissingFileError(error)) throw error;
-      }
+      await rm(filePath, { force: true });
+      await syncPath(path.dirname(filePath)).catch(ignoreMissingFile);
     },
   };
 }

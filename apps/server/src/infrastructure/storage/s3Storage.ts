@@ -5,6 +5,7 @@ import {
   DeleteObjectCommand,
   GetObjectCommand,
   NoSuchKey,
+  paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
 } from "@aws-sdk/client-s3";
@@ -64,6 +65,15 @@ export function createS3Storage(settings: S3Settings): FileStorage {
         if (error instanceof NoSuchKey) return null;
         throw error;
       }
+    },
+
+    async listKeys(keyPrefix) {
+      const keys: string[] = [];
+      const input = { Bucket: bucket, Prefix: keyPrefix, Delimiter: "/" };
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, input)) {
+        keys.push(...Contents.flatMap((object) => object.Key ?? []));
+      }
+      return keys;
     },
 
     async deleteFile(key) {
