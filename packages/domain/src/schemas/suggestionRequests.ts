@@ -66,6 +66,12 @@ export const DrawingFields = Type.Object({
   id: Type.Optional(Uuid),
   reference: ShortText,
   revision: ShortText,
-  title: Type.Optional(Nullable(ShortText)),
+  title: Type.Optional(ShortText),
+  page: Type.Optional(
+    Type.String({
+      pattern: "^[1-9][0-9]{0,4}$",
+      description: "Required for a PDF of several pages",
+    }),
+  ),
 });
 export type DrawingFields = Static<typeof DrawingFields>;

@@ -106,5 +106,9 @@ function parseDecimal(text: string): number | null {
 
 export function formatCell(cell: unknown): string {
   if (cell == null) return "";
-  return typeof cell === "string" ? cell.trim() : JSON.stringify(cell);
+  if (typeof cell === "string") return cell.trim();
+  // No field has nested values, and serialising deep ones would overflow the stack.
+  return JSON.stringify(cell, (_key, value: unknown) =>
+    typeof value === "object" && value !== cell ? "…" : value,
+  );
 }

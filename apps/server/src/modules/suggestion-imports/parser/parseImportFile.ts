@@ -15,7 +15,6 @@ import {
 import { createFileError, createImportError, createIssue } from "./issues";
 import { readCsvTable } from "./readCsvTable";
 import { readJsonTable } from "./readJsonTable";
-import { readXlsxTable } from "./readXlsxTable";
 import {
   type Column,
   identifyColumn,
@@ -42,10 +41,8 @@ const MAX_IGNORED_COLUMNS = 50;
  * Parses a CSV, XLSX or JSON file, recognised by its content. Throws `invalid_import` with every
  * faulty cell, or `payload_too_large`.
  */
-export async function parseImportFile(bytes: Uint8Array): Promise<ParsedImport> {
-  const { header, rows } = await readTable(
-    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-  );
+export async function parseImportFile(bytes: Buffer): Promise<ParsedImport> {
+  const { header, rows } = await readTable(bytes);
   const columnIndexes = indexColumns(header);
   if (rows.length === 0) throw createFileError("no_rows");
   if (rows.length > MAX_SUGGESTIONS_PER_REQUEST) {
@@ -72,8 +69,12 @@ export async function parseImportFile(bytes: Uint8Array): Promise<ParsedImport> 
   return { suggestions, rowNumbers: rows.map(({ rowNumber }) => rowNumber), ignoredColumns };
 }
 
+export function isZipArchive(bytes: Buffer): boolean {
+  return bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
+}
+
 async function readTable(bytes: Buffer): Promise<Table> {
-  if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) return readXlsxTable(bytes);
+  if (isZipArchive(bytes)) return (await import("./readXlsxTable")).readXlsxTable(bytes);
   const text = removeCodeFence(decodeText(bytes).replace(/\r\n?/g, "\n"));
   return /^(?:\{|\[\s*[{[\]"\d]|\/\/.*\n\s*[[{])/.test(text.trimStart())
     ? readJsonTable(text)

@@ -1,4 +1,4 @@
-import { finished } from "node:stream/promises";
+import { crc32 } from "node:zlib";
 import { DomainError } from "@hazroom/domain/errors";
 import { MAX_IMPORT_UNZIPPED_BYTES } from "@hazroom/domain/limits";
 import readWorkbook, { type Sheet } from "read-excel-file/universal";
@@ -38,8 +38,8 @@ export async function readXlsxTable(bytes: Buffer): Promise<Table> {
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
-    await assertUnzippedSize(bytes);
-    // This entry point reads the central directory, as the size check does; the one for Node
+    await verifyArchive(bytes);
+    // This entry point reads the central directory, as verifyArchive does; the one for Node
     // streams local headers, which could describe other entries.
     return await readWorkbook(new Blob([new Uint8Array(bytes)]));
   } catch (error) {
@@ -47,7 +47,8 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   }
 }
 
-async function assertUnzippedSize(bytes: Buffer): Promise<void> {
+/** The workbook reader checks neither the unzipped size nor the entries' checksums. */
+async function verifyArchive(bytes: Buffer): Promise<void> {
   const archive = await yauzl.fromBufferPromise(bytes);
   let byteCount = 0;
   for await (const entry of archive.eachEntry()) {
@@ -59,6 +60,10 @@ async function assertUnzippedSize(bytes: Buffer): Promise<void> {
       );
     }
     // yauzl fails the stream as soon as an entry inflates past its declared size.
-    await finished((await archive.openReadStreamPromise(entry)).resume());
+    let checksum = 0;
+    for await (const chunk of await archive.openReadStreamPromise(entry)) {
+      checksum = crc32(chunk as Buffer, checksum);
+    }
+    if (checksum !== entry.crc32) throw new Error(`${entry.fileName} fails its CRC-32 check`);
   }
 }

@@ -1,0 +1,4 @@
+import { serveWorkerTask } from "../../infrastructure/workerTask";
+import { convertDrawing } from "./convertDrawing";
+
+await serveWorkerTask(convertDrawing);
