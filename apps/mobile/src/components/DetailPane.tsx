@@ -1,0 +1,80 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useLayout } from "../theme/useLayout";
+import { ButtonRow } from "./ButtonRow";
+import { Card } from "./Card";
+import { Column } from "./Column";
+import { ScrollArea } from "./ScrollArea";
+
+type DetailPaneProps = {
+  children: ReactNode;
+  header?: ReactNode;
+  actions?: ReactNode;
+  /** Beside the actions, or above them where they do not fit side by side. */
+  actionsNote?: ReactNode;
+  /** When false, `children` fill the pane and do their own scrolling. */
+  isScrollable?: boolean;
+};
+
+/** Below this window height, divided by the font scale, pinned parts would crowd out the content. */
+const MIN_HEIGHT_FOR_PINNING = 560;
+
+export function DetailPane({
+  children,
+  header,
+  actions,
+  actionsNote,
+  isScrollable = true,
+}: DetailPaneProps): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = !isScrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
+  const padding = isCompact ? 15 : 20;
+
+  const footer = Boolean(actions || actionsNote) && (
+    <View style={isCompact ? styles.stackedFooter : styles.footer}>
+      {Boolean(actionsNote) && <View style={!isCompact && styles.note}>{actionsNote}</View>}
+      {Boolean(actions) && (
+        <View style={!isCompact && styles.actions}>
+          <ButtonRow>{actions}</ButtonRow>
+        </View>
+      )}
+    </View>
+  );
+  const contentStyle = {
+    paddingHorizontal: padding,
+    paddingTop: isPinned && header ? 4 : padding,
+    paddingBottom: isPinned && footer ? 4 : padding,
+  };
+
+  return (
+    <Card role="region" aria-label={t("common.details")} padding={0} gap={0} style={styles.pane}>
+      {isPinned && Boolean(header) && (
+        <Column style={{ padding, paddingBottom: 8 }}>{header}</Column>
+      )}
+      {isScrollable ? (
+        <ScrollArea contentStyle={contentStyle}>
+          {!isPinned && header}
+          {children}
+          {!isPinned && footer}
+        </ScrollArea>
+      ) : (
+        <Column flex={1} style={[contentStyle, styles.flush]}>
+          {children}
+        </Column>
+      )}
+      {isPinned && footer && <View style={{ padding, paddingTop: 12 }}>{footer}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, overflow: "hidden" },
+  flush: { paddingBottom: 0 },
+  stackedFooter: { gap: 10 },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 12 },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  actions: { flexGrow: 1, maxWidth: "100%" },
+});

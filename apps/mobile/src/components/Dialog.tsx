@@ -1,0 +1,179 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStyles } from "../theme/createStyles";
+import { RADIUS } from "../theme/metrics";
+import { useLayout } from "../theme/useLayout";
+import { useAnimatedTransition } from "./animation";
+import { ButtonRow } from "./ButtonRow";
+import { Column } from "./Column";
+import { DialogScrollView } from "./DialogScrollView";
+import { EmptyState } from "./EmptyState";
+import { IconButton } from "./IconButton";
+import type { IconName } from "./icons";
+import { Overlay } from "./Overlay";
+import { Row } from "./Row";
+import { useSurfaceStyles } from "./surfaceStyles";
+import { Text } from "./Text";
+
+type DialogProps = {
+  title: string;
+  subtitle?: string;
+  /** Centres the title and subtitle under this icon. */
+  icon?: IconName;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Replaces the close button that a dialog without `actions` has beside its title. */
+  headerAction?: ReactNode;
+  /** Pinned above the actions, so that it is seen at any scroll position. */
+  notice?: ReactNode;
+  actions?: ReactNode;
+  isWide?: boolean;
+  /** When false the dialog has a fixed height, and `children` do their own scrolling. */
+  isScrollable?: boolean;
+};
+
+/** A bottom sheet in a compact window and a centred dialog otherwise. Open while mounted. */
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <DialogContent {...props} />
+    </Overlay>
+  );
+}
+
+/** The part of `Dialog` inside its overlay, for a caller that must provide a context there. */
+export function DialogContent({
+  title,
+  subtitle,
+  icon,
+  onClose,
+  children,
+  headerAction,
+  notice,
+  actions,
+  isWide,
+  isScrollable = true,
+}: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const surfaceStyles = useSurfaceStyles();
+  const insets = useSafeAreaInsets();
+  const { isCompact, gutter } = useLayout();
+  const entrance = useAnimatedTransition(1, { durationMs: 200, initialValue: 0 });
+  const translateY = entrance.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isCompact ? 64 : 18, 0],
+  });
+  const horizontalPadding = { paddingHorizontal: gutter };
+
+  const body = (
+    <>
+      {icon ? (
+        <EmptyState icon={icon} title={title} message={subtitle} isPlain />
+      ) : (
+        subtitle !== undefined && (
+          <Text color="onSurfaceVariant" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )
+      )}
+      {children}
+    </>
+  );
+
+  return (
+    <Animated.View style={[styles.scrim, { opacity: entrance }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
+        <View
+          style={[styles.viewport, !isCompact && styles.centered, { paddingTop: insets.top + 20 }]}
+        >
+          <Animated.View
+            style={[
+              surfaceStyles.surface,
+              styles.panel,
+              isCompact
+                ? [styles.sheet, { paddingBottom: insets.bottom + 16 }]
+                : { maxWidth: isWide ? 820 : 540 },
+              !isScrollable && styles.fixedHeight,
+              { transform: [{ translateY }] },
+            ]}
+          >
+            {isCompact && <View style={styles.handle} />}
+            {!icon && (
+              <Row justify="space-between" style={horizontalPadding}>
+                <Text
+                  variant={isCompact ? "titleLarge" : "headline"}
+                  isHeading
+                  numberOfLines={4}
+                  maxFontSizeMultiplier={1.5}
+                >
+                  {title}
+                </Text>
+                <View style={styles.headerAction}>
+                  {headerAction ??
+                    (!actions && (
+                      <IconButton
+                        icon="CloseCircle"
+                        label={t("common.close")}
+                        variant="plain"
+                        onPress={onClose}
+                      />
+                    ))}
+                </View>
+              </Row>
+            )}
+            {isScrollable ? (
+              <DialogScrollView contentStyle={[styles.body, horizontalPadding]}>
+                {body}
+              </DialogScrollView>
+            ) : (
+              <View style={[styles.fill, styles.body, horizontalPadding]}>{body}</View>
+            )}
+            {Boolean(actions) && (
+              <Column style={[styles.footer, horizontalPadding]}>
+                {notice}
+                <ButtonRow>{actions}</ButtonRow>
+              </Column>
+            )}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { flex: 1, overflow: "hidden", backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  viewport: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
+  centered: { justifyContent: "center", padding: 20 },
+  panel: { flexShrink: 1, width: "100%", paddingVertical: 24, borderRadius: RADIUS.sheet },
+  sheet: {
+    paddingTop: 8,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  fixedHeight: { height: 660 },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginBottom: 14,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
+  headerAction: { marginVertical: -10, marginRight: -10 },
+  subtitle: { flexShrink: 0, marginTop: -10 },
+  body: { gap: 16, paddingTop: 14, paddingBottom: 4 },
+  footer: { paddingTop: 14 },
+}));

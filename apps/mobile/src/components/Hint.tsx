@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "./Icon";
+import type { IconName } from "./icons";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+export function Hint({
+  message,
+  icon = "InfoCircle",
+}: {
+  message: string;
+  icon?: IconName;
+}): ReactNode {
+  return (
+    <Row style={styles.hint}>
+      <Icon name={icon} size={18} color="onSurfaceVariant" />
+      <Text variant="label">{message}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { flexShrink: 1 } });

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
+
+type LayerProps = ViewProps & {
+  /** Hides the content but keeps its state, layout and scroll position. */
+  isHidden?: boolean;
+  /** Takes the content out of the accessibility tree and the keyboard's focus order. */
+  isInert?: boolean;
+};
+
+/**
+ * A view that can be covered by another. It never uses `display: none`, under which a virtualised
+ * list measures every row as zero and renders them all.
+ */
+export function Layer({
+  isHidden = false,
+  isInert = isHidden,
+  style,
+  ...viewProps
+}: LayerProps): ReactNode {
+  return (
+    <View
+      {...viewProps}
+      aria-hidden={isInert}
+      {...(Platform.OS === "web" ? { inert: isInert } : { collapsable: false })}
+      style={[styles.layer, style, isHidden && styles.hidden]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  hidden: {
+    opacity: 0,
+    pointerEvents: "none",
+    ...(Platform.OS === "web" && { visibility: "hidden" }),
+  },
+});

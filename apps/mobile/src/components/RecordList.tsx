@@ -1,0 +1,169 @@
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Column } from "./Column";
+import { SectionLabel } from "./SectionLabel";
+import { useBottomInset } from "./useBottomInset";
+
+export type RecordSection<Item> = {
+  key: string;
+  title?: string;
+  items: readonly Item[];
+  footer?: ReactNode;
+};
+
+type RecordListProps<Item> = {
+  label: string;
+  items?: readonly Item[];
+  sections?: readonly RecordSection<Item>[];
+  /** Rows are recycled: a row's own state passes to the next item that it shows. */
+  renderItem: (item: Item) => ReactNode;
+  /** Defaults to the item's `id`. */
+  getKey?: (item: Item) => string;
+  /** Pinned above the list. */
+  toolbar?: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  /** Pinned below the list. */
+  action?: ReactNode;
+  columnCount?: number;
+  gap?: number;
+  /** Set inside a card or dialog, which already keeps clear of the tab bar. */
+  isNested?: boolean;
+  onEndReached?: () => void;
+  onRefresh?: () => Promise<unknown>;
+};
+
+type ListRow<Item> =
+  | { type: "title"; key: string; title: string }
+  | { type: "footer"; key: string; footer: ReactNode }
+  | { type: "items"; items: readonly Item[]; startIndex: number };
+
+// FlashList would otherwise hold the first row in place, which hides a record added above it.
+const CONTENT_POSITION = { disabled: true };
+
+export function RecordList<Item>({
+  label,
+  items,
+  sections,
+  renderItem,
+  getKey = getItemId,
+  toolbar,
+  header,
+  footer,
+  empty,
+  action,
+  columnCount = 1,
+  gap = 8,
+  isNested,
+  onEndReached,
+  onRefresh,
+}: RecordListProps<Item>): ReactNode {
+  const screenInset = useBottomInset();
+  const bottomInset = isNested ? 0 : screenInset;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const rows = useMemo(
+    () => buildRows(sections ?? [{ key: "", items: items ?? [] }], columnCount),
+    [sections, items, columnCount],
+  );
+
+  const renderRow = useCallback<ListRenderItem<ListRow<Item>>>(
+    ({ item: row }) => {
+      if (row.type === "title") {
+        return (
+          <View style={styles.title}>
+            <SectionLabel label={row.title} />
+          </View>
+        );
+      }
+      if (row.type === "footer") return <View style={{ paddingBottom: gap }}>{row.footer}</View>;
+      return (
+        <View style={[styles.row, { gap, paddingBottom: gap }]}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => {
+            const item = row.items[row.startIndex + columnIndex];
+            return (
+              <View key={columnIndex} style={styles.fill}>
+                {item !== undefined && renderItem(item)}
+              </View>
+            );
+          })}
+        </View>
+      );
+    },
+    [renderItem, columnCount, gap],
+  );
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    // The owner of `onRefresh` reports its failure; the list only ends the indicator.
+    await Promise.allSettled([onRefresh?.()]);
+    setIsRefreshing(false);
+  }
+
+  return (
+    <View role="region" aria-label={label} style={styles.fill}>
+      {Boolean(toolbar) && (
+        <Column gap={8} style={styles.toolbar}>
+          {toolbar}
+        </Column>
+      )}
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) =>
+          row.type === "items" ? getKey(row.items[row.startIndex]!) : `${row.type}:${row.key}`
+        }
+        getItemType={getRowType}
+        ListHeaderComponent={
+          header ? <Column style={{ paddingBottom: gap }}>{header}</Column> : null
+        }
+        ListFooterComponent={footer ? <Column>{footer}</Column> : null}
+        ListEmptyComponent={empty ? <View>{empty}</View> : null}
+        contentContainerStyle={{ paddingBottom: action ? 0 : bottomInset }}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        onEndReached={onEndReached}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh && (() => void refreshList())}
+      />
+      {Boolean(action) && (
+        <Column gap={8} style={[styles.action, { paddingBottom: bottomInset }]}>
+          {action}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+function getItemId(item: unknown): string {
+  return (item as { id: string }).id;
+}
+
+function getRowType(row: ListRow<unknown>): string {
+  return row.type;
+}
+
+function buildRows<Item>(
+  sections: readonly RecordSection<Item>[],
+  columnCount: number,
+): ListRow<Item>[] {
+  const rows: ListRow<Item>[] = [];
+  for (const { key, title, items, footer } of sections) {
+    if (title !== undefined) rows.push({ type: "title", key, title });
+    for (let startIndex = 0; startIndex < items.length; startIndex += columnCount) {
+      rows.push({ type: "items", items, startIndex });
+    }
+    if (footer) rows.push({ type: "footer", key, footer });
+  }
+  return rows;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row" },
+  title: { paddingTop: 6, paddingBottom: 8, paddingHorizontal: 4 },
+  toolbar: { paddingBottom: 8 },
+  action: { paddingTop: 8 },
+});

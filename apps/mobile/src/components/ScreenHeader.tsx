@@ -1,0 +1,65 @@
+import { use, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useLayout } from "../theme/useLayout";
+import { Column } from "./Column";
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+import { BackOverrideContext } from "./screenContexts";
+import { Text } from "./Text";
+
+type ScreenHeaderProps = {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  leading?: ReactNode;
+  badge?: ReactNode;
+  actions?: ReactNode;
+};
+
+/** The header does not scroll, so unbounded text would leave no room for the content. */
+const MAX_FONT_SCALE = 1.3;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  badge,
+  actions,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const backOverrideRef = use(BackOverrideContext);
+
+  return (
+    <Row gap={isCompact ? 8 : 12}>
+      {onBack && (
+        <IconButton
+          icon="ArrowLeft2"
+          label={t("common.back")}
+          onPress={() => (backOverrideRef?.current ?? onBack)()}
+        />
+      )}
+      {leading}
+      <Column gap={0} flex={1}>
+        <Row gap={12}>
+          <Text
+            variant={isCompact && onBack ? "titleLarge" : "headline"}
+            isHeading
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {badge}
+        </Row>
+        {Boolean(subtitle) && (
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { PANE_GAP } from "../theme/metrics";
+import { useBottomInset } from "./useBottomInset";
+
+type ScrollAreaProps = {
+  children: ReactNode;
+  gap?: number;
+  /** Centres content that is shorter than the area. */
+  isCentered?: boolean;
+  maxWidth?: number;
+  contentStyle?: StyleProp<ViewStyle>;
+};
+
+/** Leaves room for a field's error between the focused input and the keyboard. */
+const KEYBOARD_OFFSET = 48;
+
+export function ScrollArea({
+  children,
+  gap = PANE_GAP,
+  isCentered,
+  maxWidth,
+  contentStyle,
+}: ScrollAreaProps): ReactNode {
+  const paddingBottom = useBottomInset();
+  return (
+    <KeyboardAwareScrollView
+      tabIndex={0}
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.container}
+    >
+      <View
+        style={[
+          styles.content,
+          isCentered && styles.centered,
+          { gap, maxWidth, paddingBottom },
+          contentStyle,
+        ]}
+      >
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, alignSelf: "center", width: "100%" },
+  centered: { justifyContent: "center" },
+});

@@ -1,0 +1,91 @@
+import { createContext, use, type ReactNode } from "react";
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
+import type { ColorName } from "../theme/colors";
+import { FONT_WEIGHTS, TEXT_VARIANTS } from "../theme/typography";
+import { useTheme } from "../theme/useTheme";
+
+type TextVariant = keyof typeof TEXT_VARIANTS;
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: keyof typeof FONT_WEIGHTS;
+  align?: TextStyle["textAlign"];
+  isHeading?: boolean;
+};
+
+/** A nested `Text` inherits every style that it does not set. */
+const IsNestedContext = createContext(false);
+
+export function Text({
+  variant,
+  color,
+  weight,
+  align,
+  isHeading,
+  style,
+  children,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const isNested = use(IsNestedContext);
+  const appliedVariant = variant ?? (isNested ? undefined : "body");
+  const appliedColor = color ?? (isNested ? undefined : getDefaultColor(variant));
+
+  return (
+    <NativeText
+      role={isHeading ? "heading" : undefined}
+      {...textProps}
+      style={[
+        appliedVariant && styles[appliedVariant],
+        weight && styles[weight],
+        appliedColor && { color: colors[appliedColor] },
+        align && { textAlign: align },
+        styles.shrinkable,
+        style,
+      ]}
+    >
+      {typeof children === "string" && !textProps.selectable ? (
+        preventTagBreaks(children)
+      ) : (
+        <IsNestedContext value>{children}</IsNestedContext>
+      )}
+    </NativeText>
+  );
+}
+
+function getDefaultColor(variant: TextVariant | undefined): ColorName {
+  return variant === "label" || variant === "caption" ? "onSurfaceVariant" : "onSurface";
+}
+
+const EQUIPMENT_TAG = /\b([A-Z]{1,5}-\d{1,5}[A-Z]{0,2})\b/g;
+const WORD_JOINER = "\u2060";
+
+/** Keeps a tag such as P-101B on one line. A browser uses CSS, so find and copy are unaffected. */
+function preventTagBreaks(text: string): ReactNode {
+  if (!text.includes("-")) return text;
+  if (Platform.OS !== "web") {
+    return text.replace(EQUIPMENT_TAG, (tag) => tag.replace("-", `-${WORD_JOINER}`));
+  }
+  return text.split(EQUIPMENT_TAG).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <span key={index} style={{ whiteSpace: "nowrap" }}>
+        {part}
+      </span>
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  ...FONT_WEIGHTS,
+  shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+});

@@ -1,0 +1,117 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from "react-native";
+import { TextInput } from "react-native-paper";
+import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
+import { INPUT_TEXT } from "../theme/typography";
+import { useTheme } from "../theme/useTheme";
+import { Field, type FieldProps } from "./Field";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import type { IconName } from "./icons";
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, "style" | "selectionColor" | "cursorColor"> & {
+    ref?: Ref<NativeTextInput>;
+    icon?: IconName;
+    isMultiline?: boolean;
+    isPassword?: boolean;
+    isDisabled?: boolean;
+  };
+
+export function TextField({
+  label,
+  error,
+  hint,
+  isOptional,
+  isLabelHidden,
+  icon,
+  isMultiline,
+  isPassword,
+  isDisabled,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <Field
+      label={label}
+      error={error}
+      hint={hint}
+      isOptional={isOptional}
+      isLabelHidden={isLabelHidden}
+    >
+      <View>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error}
+          error={Boolean(error)}
+          multiline={isMultiline}
+          editable={!isDisabled}
+          placeholderTextColor={colors.onSurfaceVariant}
+          outlineColor={isDisabled ? colors.surfaceVariant : colors.outline}
+          {...(isPassword && {
+            secureTextEntry: !isRevealed,
+            autoCapitalize: "none",
+            autoCorrect: false,
+          })}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={{ backgroundColor: isFocused || error ? colors.surface : colors.surfaceVariant }}
+          outlineStyle={styles.outline}
+          contentStyle={[
+            styles.content,
+            isMultiline && styles.multiline,
+            icon && styles.afterIcon,
+            isPassword && styles.beforeButton,
+          ]}
+        />
+        {icon && (
+          <View style={[styles.adornment, styles.icon]}>
+            <Icon name={icon} />
+          </View>
+        )}
+        {isPassword && (
+          <View style={[styles.adornment, styles.button]}>
+            <IconButton
+              icon={isRevealed ? "EyeSlash" : "Eye"}
+              label={t(isRevealed ? "forms.hidePassword" : "forms.showPassword")}
+              variant="plain"
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          </View>
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADIUS.control },
+  content: { ...INPUT_TEXT, minWidth: 0 },
+  multiline: { minHeight: 104, maxHeight: 240, paddingTop: 14, paddingBottom: 14, lineHeight: 22 },
+  afterIcon: { paddingLeft: 46 },
+  beforeButton: { paddingRight: TOUCH_TARGET + 4 },
+  adornment: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
+  icon: { left: 16, pointerEvents: "none" },
+  button: { right: 4 },
+});

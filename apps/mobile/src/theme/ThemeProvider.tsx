@@ -1,0 +1,51 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { Appearance, Platform, useColorScheme } from "react-native";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  PaperProvider,
+  type MD3Theme,
+} from "react-native-paper";
+import { FONT_WEIGHTS } from "./typography";
+import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme } from "./useTheme";
+
+type ThemeProviderProps = { appearance: "light" | "dark" | "system"; children: ReactNode };
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactNode {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === "system" ? systemScheme : appearance;
+  const theme = scheme === "dark" ? DARK_THEME : LIGHT_THEME;
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  // The platform draws keyboards, pickers and scrollbars, so it must know the choice too.
+  useEffect(() => {
+    if (Platform.OS === "web") {
+      document.documentElement.style.colorScheme = theme.isDark ? "dark" : "light";
+    } else {
+      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+    }
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [appearance, theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? "light" : "dark"} />
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}
+
+function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, ...colors },
+    // Each Inter weight is its own family; another `fontWeight` would be synthesised on top.
+    fonts: configureFonts({
+      config: { ...FONT_WEIGHTS.medium, fontWeight: "normal", letterSpacing: 0 },
+    }),
+  };
+}

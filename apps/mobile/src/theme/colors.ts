@@ -1,0 +1,66 @@
+/**
+ * Red, amber and green read as risk in process safety, so each colour has one meaning: orange is
+ * never a status, blue is in progress, grey is finished, and red is late, failed or invalid.
+ */
+export const LIGHT_COLORS = {
+  background: "#F2F2F7",
+  glow: "#F3B07A",
+  surface: "#FFFFFF",
+  surfaceVariant: "#F3F1EC",
+  outlineVariant: "#E7E5E4",
+  outline: "#857E78",
+  onSurface: "#1C1917",
+  onSurfaceVariant: "#635C57",
+  brand: "#EA7600",
+  primary: "#C05400",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#FCEFE0",
+  onPrimaryContainer: "#9A4300",
+  secondary: "#524646",
+  onSecondary: "#FFFFFF",
+  info: "#355A73",
+  infoContainer: "#E4EDF4",
+  success: "#04684B",
+  successContainer: "#E4F6ED",
+  error: "#B01238",
+  errorContainer: "#FFECEE",
+  confidence: "#57534E",
+  navigation: "#524646",
+  navigationIndicator: "#756B6B",
+  onNavigation: "#FFFFFF",
+  onNavigationVariant: "#E3DCD7",
+  scrim: "rgba(28, 25, 23, 0.55)",
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  background: "#141210",
+  glow: "#C86800",
+  surface: "#1F1C1A",
+  surfaceVariant: "#2A2623",
+  outlineVariant: "#3F3A36",
+  outline: "#857E78",
+  onSurface: "#FAFAF9",
+  onSurfaceVariant: "#B5AFAA",
+  brand: "#EA7600",
+  primary: "#C05400",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#402B16",
+  onPrimaryContainer: "#FFB067",
+  secondary: "#EDE6DF",
+  onSecondary: "#1C1917",
+  info: "#A3C6DE",
+  infoContainer: "#25313A",
+  success: "#5EDCAB",
+  successContainer: "#193027",
+  error: "#FDA4AF",
+  errorContainer: "#421C22",
+  confidence: "#D6D3D1",
+  navigation: "#38322E",
+  navigationIndicator: "#5C5652",
+  onNavigation: "#FFFFFF",
+  onNavigationVariant: "#E3DCD7",
+  scrim: "rgba(0, 0, 0, 0.65)",
+};

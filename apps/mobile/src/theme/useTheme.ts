@@ -1,0 +1,13 @@
+import { createContext, use } from "react";
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from "./colors";
+
+export type Theme = { colors: Colors; isDark: boolean };
+
+export const LIGHT_THEME: Theme = { colors: LIGHT_COLORS, isDark: false };
+export const DARK_THEME: Theme = { colors: DARK_COLORS, isDark: true };
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
