@@ -61,3 +61,11 @@ export function createValidationError(...issues: ValidationIssue[]): DomainError
   const message = issues.map((issue) => `${issue.path}: ${issue.message}`).join("; ");
   return new DomainError("validation_failed", message, { issues });
 }
+
+export function createIdConflictError(id: string): DomainError {
+  return new DomainError("id_conflict", `id ${id} belongs to another request or record`);
+}
+
+export function createNotFoundError(recordType: string, id: string): DomainError {
+  return new DomainError("not_found", `${recordType} ${id} was not found`);
+}

@@ -1,5 +1,5 @@
 import Type, { type TNull, type TSchema, type TString, type TUnion } from "typebox";
-import { TEXT_LIMITS, type TextLimit } from "../limits";
+import { MAX_YEAR, MIN_YEAR, TEXT_LIMITS, type TextLimit } from "../limits";
 import { validateText } from "../text";
 
 // Schema constructors are PascalCase nouns, following TypeBox's own convention.
@@ -8,10 +8,16 @@ export function Nullable<Schema extends TSchema>(schema: Schema): TUnion<[Schema
   return Type.Union([schema, Type.Null()]);
 }
 
+/** Marks a string schema whose value the server trims. */
+export const TRIM_KEYWORD = "x-trim";
+
 /** A request string that obeys `validateText`. The server trims it before it is stored. */
 export function Text(limit: TextLimit): TString {
   return Type.Refine(
-    Type.String({ description: `${limit.min} to ${limit.max} code points after trimming` }),
+    Type.String({
+      description: `${limit.min} to ${limit.max} code points after trimming`,
+      [TRIM_KEYWORD]: true,
+    }),
     (value) => validateText(value, limit) === null,
     (value) =>
       validateText(value, limit) === "invalid_character"
@@ -20,13 +26,25 @@ export function Text(limit: TextLimit): TString {
   );
 }
 
+/** The year check also refuses a leap second, which RFC 3339 allows and `Date` cannot hold. */
+function TimeString(format: "date" | "date-time"): TString {
+  return Type.Refine(
+    Type.String({ format }),
+    (value) => {
+      const year = new Date(value).getUTCFullYear();
+      return year >= MIN_YEAR && year <= MAX_YEAR;
+    },
+    () => `must be a valid ${format} in the years ${MIN_YEAR} to ${MAX_YEAR}`,
+  );
+}
+
 export const ShortText = Text(TEXT_LIMITS.short);
 export const MediumText = Text(TEXT_LIMITS.medium);
 export const LongText = Text(TEXT_LIMITS.long);
 
 export const Uuid = Type.String({ format: "uuid" });
-export const Timestamp = Type.String({ format: "date-time" });
-export const CalendarDate = Type.String({ format: "date" });
+export const Timestamp = TimeString("date-time");
+export const CalendarDate = TimeString("date");
 export const Sha256 = Type.String({ pattern: "^[0-9a-f]{64}$" });
 
 export const NullableString = Nullable(Type.String());

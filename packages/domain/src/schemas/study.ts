@@ -1,5 +1,16 @@
 import Type, { type Static } from "typebox";
-import { CalendarDate, Nullable, NullableString, Timestamp, Uuid } from "./primitives";
+import { MAX_NODES_PER_STUDY, TEXT_LIMITS } from "../limits";
+import {
+  CalendarDate,
+  CLOSED_OBJECT,
+  LongText,
+  Nullable,
+  NullableString,
+  ShortText,
+  Text,
+  Timestamp,
+  Uuid,
+} from "./primitives";
 
 export const Study = Type.Object({
   id: Uuid,
@@ -38,3 +49,15 @@ export const StudySummary = Type.Object({
   ),
 });
 export type StudySummary = Static<typeof StudySummary>;
+
+export const CreateStudyRequest = Type.Object(
+  {
+    id: Type.Optional(Uuid),
+    title: Text(TEXT_LIMITS.studyTitle),
+    facility: Type.Optional(Nullable(ShortText)),
+    nodes: Type.Optional(Type.Array(ShortText, { maxItems: MAX_NODES_PER_STUDY })),
+    scope: Type.Optional(Nullable(LongText)),
+  },
+  CLOSED_OBJECT,
+);
+export type CreateStudyRequest = Static<typeof CreateStudyRequest>;

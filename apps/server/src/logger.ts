@@ -1,0 +1,37 @@
+import { DomainError } from "@hazroom/domain/errors";
+import type { FastifyRequest } from "fastify";
+import pg from "pg";
+import { pino, type DestinationStream, type Logger } from "pino";
+import type { Settings } from "./settings";
+
+/** Logs the path without its query, which can hold a sign-in code or a download signature. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, path: request.url.split("?")[0], address: request.ip };
+}
+
+/** Logs listed fields only: a PostgreSQL error's `detail`, for one, quotes the failing row. */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const { name, message, stack, cause, code } = error as NodeJS.ErrnoException;
+  const quotesInput =
+    (error instanceof pg.DatabaseError && code?.startsWith("22")) ||
+    (error instanceof DomainError && code === "validation_failed") ||
+    error instanceof SyntaxError;
+  return {
+    type: name,
+    code,
+    message: quotesInput ? undefined : message,
+    stack: quotesInput ? stack?.replace(message, "") : stack,
+    cause: cause === undefined ? undefined : serializeError(cause),
+  };
+}
+
+/** Writes one JSON object per line, to standard output unless `destination` is given. */
+export function createLogger(level: Settings["logLevel"], destination?: DestinationStream): Logger {
+  const options = {
+    level,
+    timestamp: pino.stdTimeFunctions.isoTime,
+    serializers: { req: serializeRequest, err: serializeError, error: serializeError },
+  };
+  return pino(options, destination);
+}

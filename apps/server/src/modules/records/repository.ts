@@ -1,0 +1,86 @@
+import { createNotFoundError } from "@hazroom/domain/errors";
+import type { StudyRecordByType, StudyRecordType } from "@hazroom/domain/recordChange";
+import type { StudyCollections, StudySnapshot } from "@hazroom/domain/schemas/changes";
+import { sql, type RawBuilder } from "kysely";
+import type { Database, Transaction } from "../../database/connection";
+import { getLogHead } from "../write-path/logRepository";
+import { RECORD_TABLES, RECORD_TYPE_BY_COLLECTION } from "./recordTables";
+
+/** Lists a study's records of one type that satisfy `condition`, in the order of their last change. */
+export async function listRecords<Type extends StudyRecordType>(
+  database: Database,
+  recordType: Type,
+  studyId: string,
+  condition: RawBuilder<unknown> = sql`true`,
+): Promise<StudyRecordByType[Type][]> {
+  const { rows } = await sql<StudyRecordByType[Type]>`
+    SELECT * FROM ${sql.table(RECORD_TABLES[recordType].table)}
+    WHERE ${sql.ref(recordType === "study" ? "id" : "studyId")} = ${studyId} AND (${condition})
+    ORDER BY "lastSequence"
+  `.execute(database);
+  return rows;
+}
+
+/** Finds a study's records whose indexed `column` holds one of `ids`. */
+export async function findRecords<Type extends StudyRecordType>(
+  database: Database,
+  recordType: Type,
+  studyId: string,
+  ids: readonly string[],
+  column: keyof StudyRecordByType[Type] & string = "id",
+): Promise<StudyRecordByType[Type][]> {
+  if (ids.length === 0) return [];
+  // The study is not an SQL condition: with outdated statistics, such as just after an import, the
+  // planner would scan the whole study through its index.
+  const { rows } = await sql<StudyRecordByType[Type]>`
+    SELECT * FROM ${sql.table(RECORD_TABLES[recordType].table)} WHERE ${sql.ref(column)} = ANY(${ids})
+  `.execute(database);
+  return rows.filter(
+    (row: { id: string; studyId?: string }) => (row.studyId ?? row.id) === studyId,
+  );
+}
+
+/** Returns null for a record of another study too. */
+export async function findRecord<Type extends StudyRecordType>(
+  database: Database,
+  recordType: Type,
+  studyId: string,
+  id: string,
+): Promise<StudyRecordByType[Type] | null> {
+  const [record] = await findRecords(database, recordType, studyId, [id]);
+  return record ?? null;
+}
+
+export async function getRecord<Type extends StudyRecordType>(
+  database: Database,
+  recordType: Type,
+  studyId: string,
+  id: string,
+): Promise<StudyRecordByType[Type]> {
+  const record = await findRecord(database, recordType, studyId, id);
+  if (!record) throw createNotFoundError(recordType, id);
+  return record;
+}
+
+/** Builds every collection of a study from the records that `loadRecords` gives for its type. */
+export async function loadCollections(
+  loadRecords: (recordType: StudyRecordType) => Promise<unknown[]>,
+): Promise<StudyCollections> {
+  const collections: Record<string, unknown[]> = {};
+  for (const [collection, recordType] of Object.entries(RECORD_TYPE_BY_COLLECTION)) {
+    collections[collection] = await loadRecords(recordType);
+  }
+  return collections as StudyCollections;
+}
+
+/** `transaction` must be repeatable-read or hold the study's log lock. */
+export async function loadStudySnapshot(
+  transaction: Transaction,
+  studyId: string,
+): Promise<StudySnapshot> {
+  return {
+    study: await getRecord(transaction, "study", studyId, studyId),
+    sequence: (await getLogHead(transaction, studyId)).treeSize,
+    ...(await loadCollections((recordType) => listRecords(transaction, recordType, studyId))),
+  };
+}

@@ -1,0 +1,224 @@
+import { randomUUID } from "node:crypto";
+import { getLogOrigin, signCheckpoint, verifyLogHead } from "@hazroom/audit-log/checkpoint";
+import { AuditLogError } from "@hazroom/audit-log/errors";
+import { encodeEvent, getPreviousValues } from "@hazroom/audit-log/event";
+import {
+  appendLeaf,
+  computeRootHash,
+  joinHashes,
+  splitHashes,
+  type Frontier,
+} from "@hazroom/audit-log/merkle";
+import { createIdConflictError, DomainError } from "@hazroom/domain/errors";
+import type {
+  AuditAction,
+  RecordByType,
+  RecordChange,
+  RecordType,
+} from "@hazroom/domain/recordChange";
+import type { ServerContext } from "../../context";
+import type { Transaction } from "../../database/connection";
+import type { AuditEventRow, LogHead } from "../../database/tables";
+import { generateSalt, nodeCrypto } from "../../infrastructure/auditCrypto";
+import type { Actor } from "../access/actor";
+import { RECORD_TABLES } from "../records/recordTables";
+import { storeBatch } from "./batchRepository";
+import { findIdUses, type EventSummary } from "./logRepository";
+
+export type AppendOptions = {
+  /** The id of the request, by which its replay is recognised. */
+  eventId?: string | null;
+  /** The device's time, for work that was queued. */
+  occurredAt?: string | null;
+  /** Email addresses and secrets, which are stored in the record's row and never logged. */
+  unloggedColumns?: Record<string, unknown>;
+};
+
+type LoggedFields = Record<string, unknown>;
+
+type PendingEvent = AppendOptions & {
+  recordType: RecordType;
+  action: string;
+  record: LoggedFields;
+  previous: LoggedFields | null;
+  reason: string | null;
+};
+
+/** One transaction and the logs that it has locked. */
+export type WriteScope = {
+  context: ServerContext;
+  transaction: Transaction;
+  writers: Pick<LogWriter<never>, "flush" | "notifyMembers">[];
+};
+
+function pickLoggedFields(recordType: RecordType, record: LoggedFields): LoggedFields {
+  const fields: LoggedFields = {};
+  for (const field of RECORD_TABLES[recordType].fields) fields[field] = record[field] ?? null;
+  return fields;
+}
+
+/**
+ * Changes records and appends their events to one locked log. This is the only code that writes a
+ * logged table, and it derives a row and its event from the same object.
+ */
+export abstract class LogWriter<Types extends RecordType> {
+  readonly transaction: Transaction;
+  /** The server time of every event of this write. It never decreases within a log. */
+  readonly at: string;
+
+  protected readonly context: ServerContext;
+  protected readonly pendingEvents: PendingEvent[] = [];
+  protected abstract readonly eventsPerStatement: number;
+  private readonly origin: string;
+  private frontier: Frontier;
+
+  /** `scope.transaction` must hold the lock of `head`. */
+  constructor(
+    scope: WriteScope,
+    protected readonly head: LogHead,
+    private readonly actor: Actor,
+    isNewLog: boolean,
+  ) {
+    this.context = scope.context;
+    this.transaction = scope.transaction;
+    this.origin = getLogOrigin(head.studyId === null ? "workspace" : "study", head.id);
+    this.frontier = { size: head.treeSize, hashes: splitHashes(head.subtreeHashes) };
+    const now = scope.context.now().toISOString();
+    this.at = now > head.lastEventAt ? now : head.lastEventAt;
+    if (!isNewLog) this.verifyHead();
+    scope.writers.push(this);
+  }
+
+  /** The size of the log, including the events appended so far. */
+  get sequence(): number {
+    return this.head.treeSize + this.pendingEvents.length;
+  }
+
+  /** Returns the event of an earlier request with `requestId`, or null if the id is unused. */
+  async findReplay(
+    requestId: string | null | undefined,
+    actions: readonly AuditAction[],
+  ): Promise<EventSummary | null> {
+    if (!requestId) return null;
+    const { events, recordIds } = await findIdUses(this.transaction, [requestId]);
+    const [event] = events;
+    if (!event && recordIds.length === 0) return null;
+    if (event && this.isReplayOf(event, actions)) return event;
+    throw createIdConflictError(requestId);
+  }
+
+  /** Whether this writer's actor appended `event` to this log, with one of `actions`. */
+  isReplayOf(event: EventSummary, actions: readonly string[]): boolean {
+    return (
+      event.logId === this.head.id &&
+      event.actorId === this.actor.id &&
+      actions.includes(event.action)
+    );
+  }
+
+  /**
+   * Queues a change and returns its record with `lastSequence` and `number` assigned. Nothing
+   * reaches the database before `flush`, so the transaction's queries do not see it yet.
+   */
+  append<Change extends RecordChange<Types>>(
+    change: Change,
+    options: AppendOptions = {},
+  ): RecordByType[Change["recordType"]] {
+    const { recordType, action } = change;
+    const record = pickLoggedFields(recordType, change.record);
+    const previous = change.previous && pickLoggedFields(recordType, change.previous);
+    const ownerId = record[this.head.studyId === null ? "workspaceId" : "studyId"] ?? record.id;
+    if (ownerId !== this.head.id) {
+      throw new Error(`${recordType} ${change.record.id} does not belong to log ${this.head.id}`);
+    }
+
+    if ("lastSequence" in record) record.lastSequence = this.sequence + 1;
+    if ("number" in record && previous === null) {
+      const { lastNumbers } = this.head;
+      lastNumbers[recordType] = (lastNumbers[recordType] ?? 0) + 1;
+      record.number = lastNumbers[recordType];
+    }
+    const reason = change.reason ?? null;
+    this.pendingEvents.push({ ...options, recordType, action, record, previous, reason });
+    return record as RecordByType[Change["recordType"]];
+  }
+
+  /** Stores the queued records and events, and signs the new head once. `runWrite` calls it. */
+  async flush(): Promise<void> {
+    if (this.sequence === 0) throw new Error(`new log ${this.head.id} has no creation event`);
+
+    for (let index = 0; index < this.pendingEvents.length; index += this.eventsPerStatement) {
+      const batch = this.pendingEvents.slice(index, index + this.eventsPerStatement);
+      const events = batch.map((event) => this.addLeaf(event));
+      const isLastBatch = this.frontier.size === this.sequence;
+      await storeBatch(this.transaction, {
+        events,
+        rowWrites: batch.map(({ recordType, record, previous, unloggedColumns }) => ({
+          recordType,
+          isInsert: previous === null,
+          row: unloggedColumns ? { ...unloggedColumns, ...record } : record,
+        })),
+        head: {
+          ...this.head,
+          treeSize: this.frontier.size,
+          subtreeHashes: joinHashes(this.frontier.hashes),
+          checkpoint: isLastBatch ? this.signHead() : this.head.checkpoint,
+          lastEventAt: this.at,
+        },
+      });
+    }
+  }
+
+  /** Tells connected devices about the write. `runWrite` calls it after the commit. */
+  abstract notifyMembers(): Promise<void> | void;
+
+  /** The server never signs a history that it did not write. */
+  private verifyHead(): void {
+    const head = { checkpoint: this.head.checkpoint, frontier: this.frontier };
+    try {
+      verifyLogHead(head, this.origin, this.context.auditKeys.verifierKeys, nodeCrypto);
+    } catch (error) {
+      if (!(error instanceof AuditLogError)) throw error;
+      const message = `the head of ${this.origin} does not verify: ${error.code}`;
+      throw new DomainError("audit_log_corrupt", message);
+    }
+  }
+
+  private signHead(): string {
+    const rootHash = computeRootHash(this.frontier, nodeCrypto);
+    const checkpoint = { origin: this.origin, treeSize: this.frontier.size, rootHash };
+    return signCheckpoint(checkpoint, this.context.auditKeys.signer);
+  }
+
+  private addLeaf(event: PendingEvent): AuditEventRow {
+    const { id: logId, workspaceId, studyId } = this.head;
+    const fields = {
+      id: event.eventId ?? randomUUID(),
+      sequence: this.frontier.size + 1,
+      action: event.action,
+      actorId: this.actor.id,
+      targetId: event.record.id as string,
+      at: this.at,
+    };
+    const payload = {
+      salt: generateSalt(),
+      actorName: this.actor.name,
+      actorType: this.actor.type,
+      recordType: event.recordType,
+      record: event.record,
+      previousValues: getPreviousValues(event.previous, event.record),
+      reason: event.reason,
+      occurredAt: event.occurredAt ?? null,
+    };
+    const encoded = encodeEvent({ ...fields, workspaceId, studyId }, payload, nodeCrypto);
+    const { frontier, subtreeHashes } = appendLeaf(this.frontier, encoded.leafHash, nodeCrypto);
+    this.frontier = frontier;
+    return {
+      ...fields,
+      logId,
+      envelope: encoded.envelopeText,
+      payload: encoded.payloadText,
+      subtreeHashes: joinHashes(subtreeHashes),
+    };
+  }
+}
