@@ -1,4 +1,5 @@
 import type { Discrepancy, SignOff } from "./schemas/audit";
+import type { StudyCollections } from "./schemas/changes";
 import type { Comment } from "./schemas/comment";
 import type { ExportRecord } from "./schemas/export";
 import type { Photo } from "./schemas/photo";
@@ -41,6 +42,20 @@ export type RecordByType = StudyRecordByType & WorkspaceRecordByType;
 export type RecordType = keyof RecordByType;
 export type StudyRecordType = keyof StudyRecordByType;
 export type WorkspaceRecordType = keyof WorkspaceRecordByType;
+
+/** The collections that a device holds, with the type of their records. */
+export const RECORD_TYPE_BY_COLLECTION = {
+  sessions: "session",
+  attendances: "attendance",
+  questions: "question",
+  suggestions: "suggestion",
+  drawings: "drawing",
+  recommendations: "recommendation",
+  photos: "photo",
+  comments: "comment",
+  signOffs: "sign_off",
+  discrepancies: "discrepancy",
+} as const satisfies Record<keyof StudyCollections, StudyRecordType>;
 
 /** Stored format: an action that has been released is never renamed or removed. */
 export const ACTIONS_BY_RECORD_TYPE = {

@@ -1,6 +1,5 @@
-import type { RecordType, StudyRecordType } from "@hazroom/domain/recordChange";
+import type { RecordType } from "@hazroom/domain/recordChange";
 import { Discrepancy, SignOff } from "@hazroom/domain/schemas/audit";
-import type { StudyCollections } from "@hazroom/domain/schemas/changes";
 import { Comment } from "@hazroom/domain/schemas/comment";
 import { ExportRecord } from "@hazroom/domain/schemas/export";
 import { Photo } from "@hazroom/domain/schemas/photo";
@@ -43,18 +42,4 @@ export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   invitation: defineTable("invitations", InvitationRecord),
   api_key: defineTable("api_keys", ApiKey),
   study_registration: { table: "studies", fields: ["id", "workspaceId", "createdBy", "createdAt"] },
-};
-
-/** The collections that a device holds, with the type of their records. */
-export const RECORD_TYPE_BY_COLLECTION: Record<keyof StudyCollections, StudyRecordType> = {
-  sessions: "session",
-  attendances: "attendance",
-  questions: "question",
-  suggestions: "suggestion",
-  drawings: "drawing",
-  recommendations: "recommendation",
-  photos: "photo",
-  comments: "comment",
-  signOffs: "sign_off",
-  discrepancies: "discrepancy",
 };

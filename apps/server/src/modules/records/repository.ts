@@ -1,10 +1,14 @@
 import { createNotFoundError } from "@hazroom/domain/errors";
-import type { StudyRecordByType, StudyRecordType } from "@hazroom/domain/recordChange";
+import {
+  RECORD_TYPE_BY_COLLECTION,
+  type StudyRecordByType,
+  type StudyRecordType,
+} from "@hazroom/domain/recordChange";
 import type { StudyCollections, StudySnapshot } from "@hazroom/domain/schemas/changes";
 import { sql, type RawBuilder } from "kysely";
 import type { Database, Transaction } from "../../database/connection";
 import { getLogHead } from "../write-path/logRepository";
-import { RECORD_TABLES, RECORD_TYPE_BY_COLLECTION } from "./recordTables";
+import { RECORD_TABLES } from "./recordTables";
 
 /** Lists a study's records of one type that satisfy `condition`, in the order of their last change. */
 export async function listRecords<Type extends StudyRecordType>(

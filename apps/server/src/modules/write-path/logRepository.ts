@@ -1,6 +1,11 @@
 import { AuditLogError } from "@hazroom/audit-log/errors";
 import { splitHashes } from "@hazroom/audit-log/merkle";
-import { assembleProof, listProofSequences, planConsistencyProof } from "@hazroom/audit-log/proof";
+import {
+  assembleProof,
+  listProofSequences,
+  planConsistencyProof,
+  type ProofPlan,
+} from "@hazroom/audit-log/proof";
 import { DomainError } from "@hazroom/domain/errors";
 import type { Study } from "@hazroom/domain/schemas/study";
 import { sql } from "kysely";
@@ -116,8 +121,15 @@ export async function getConsistencyProof(
 ): Promise<string[] | null> {
   if (!fromTreeSize || fromTreeSize > treeSize) return null;
   if (fromTreeSize === treeSize) return [];
+  return loadProof(database, logId, planConsistencyProof(fromTreeSize, treeSize));
+}
 
-  const plan = planConsistencyProof(fromTreeSize, treeSize);
+/** Returns null if an event that `plan` needs is missing, so that reads of a damaged log go on. */
+export async function loadProof(
+  database: Database,
+  logId: string,
+  plan: ProofPlan,
+): Promise<string[] | null> {
   const { rows } = await sql<Pick<AuditEventRow, "sequence" | "subtreeHashes">>`
     SELECT sequence, "subtreeHashes" FROM audit_events
     WHERE "logId" = ${logId} AND sequence = ANY(${listProofSequences(plan)})
