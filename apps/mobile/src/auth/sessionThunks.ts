@@ -1,7 +1,6 @@
-import type { SignInResult, UpdateUserBody } from "@hazroom/domain/schemas/account";
-import { updateUser } from "../redux/authSlice";
+import type { SignInResult } from "@hazroom/domain/schemas/account";
 import type { AppThunk } from "../redux/store";
-import { deleteUser, patchUser } from "../services/account";
+import { deleteUser } from "../services/account";
 import { revokeToken } from "../services/auth";
 
 /** Signs out whoever else is signed in, then starts the session of `result`. */
@@ -18,12 +17,6 @@ export function signOut(): AppThunk {
   return async (_dispatch, _getState, { apiClient, userSession }) => {
     await revokeToken(apiClient).catch(() => undefined);
     await userSession.end();
-  };
-}
-
-export function updateProfile(changes: UpdateUserBody): AppThunk {
-  return async (dispatch, _getState, { apiClient }) => {
-    dispatch(updateUser(await patchUser(apiClient, changes)));
   };
 }
 

@@ -24,7 +24,7 @@ export function createApiKey(
       return { isReplay: true, record: { ...apiKey, secret: null } };
     }
 
-    await assertAdmin(write, actor);
+    assertAdmin(actor);
     const secret = generateSecret(API_KEY_PREFIX);
     const record: ApiKey = {
       id: input.id ?? randomUUID(),
@@ -49,7 +49,6 @@ export function revokeApiKey(
   apiKeyId: string,
 ): Promise<void> {
   return writeWorkspace(context, { workspaceId: actor.workspaceId, actor }, async (write) => {
-    await assertAdmin(write, actor);
     const apiKey = await getApiKey(write.transaction, apiKeyId);
     if (apiKey.revokedAt === null) appendRevocation(write, apiKey);
   });

@@ -27,6 +27,7 @@ export async function assertAttemptAllowed(
     "rate_limited",
     `email has reached its limit of ${maxAttemptCount} ${table}`,
     {
+      scope: "email",
       retryAfterSeconds: Math.ceil(retryAfterMs / 1_000),
     },
   );

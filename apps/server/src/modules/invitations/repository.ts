@@ -1,4 +1,4 @@
-import { DomainError } from "@hazroom/domain/errors";
+import { createNotFoundError } from "@hazroom/domain/errors";
 import type { Invitation } from "@hazroom/domain/schemas/workspace";
 import type { SelectQueryBuilder } from "kysely";
 import type { Database } from "../../database/connection";
@@ -19,7 +19,7 @@ function selectInvitations(
 export function getInvitation(database: Database, invitationId: string): Promise<Invitation> {
   return selectInvitations(database)
     .where("invitations.id", "=", invitationId)
-    .executeTakeFirstOrThrow(() => createInvitationNotFoundError(invitationId));
+    .executeTakeFirstOrThrow(() => createNotFoundError("invitation", invitationId));
 }
 
 export function listPendingInvitations(
@@ -46,8 +46,4 @@ export async function isInvitationAcceptedBy(
     .where("actorId", "=", userId)
     .executeTakeFirst();
   return event !== undefined;
-}
-
-export function createInvitationNotFoundError(invitationId: string): DomainError {
-  return new DomainError("not_found", `invitation ${invitationId} not found`);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { normalizeEmail } from "@hazroom/domain/credentials";
-import { createValidationError, DomainError } from "@hazroom/domain/errors";
+import { createNotFoundError, createValidationError, DomainError } from "@hazroom/domain/errors";
 import type {
   CreateInvitationBody,
   Invitation,
@@ -22,12 +22,7 @@ import { runWrite } from "../write-path/runWrite";
 import { openWorkspaceLog, writeWorkspace } from "../write-path/writeWorkspace";
 import { closeInvitation, revokePendingInvitations } from "./closeInvitation";
 import { buildInvitationMail } from "./mail";
-import {
-  createInvitationNotFoundError,
-  getInvitation,
-  isInvitationAcceptedBy,
-  listPendingInvitations,
-} from "./repository";
+import { getInvitation, isInvitationAcceptedBy, listPendingInvitations } from "./repository";
 
 export function listInvitations(
   context: ServerContext,
@@ -51,7 +46,7 @@ export function createInvitation(
     if (replay)
       return { isReplay: true, record: await getInvitation(transaction, replay.targetId) };
 
-    await assertAdmin(write, actor);
+    assertAdmin(actor);
     await assertInvitationAllowed(context, transaction, workspaceId, email);
     await revokePendingInvitations(write, { workspaceId, email });
 
@@ -103,7 +98,7 @@ async function assertInvitationAllowed(
 /** Only the invited address may accept. Accepting again returns the same membership. */
 export function acceptInvitation(
   context: ServerContext,
-  actor: Actor,
+  actor: Actor & { id: string },
   invitationId: string,
 ): Promise<Membership> {
   return runWrite(context, async (scope) => {
@@ -123,7 +118,7 @@ export function acceptInvitation(
     const membership = memberships.find((candidate) => candidate.workspaceId === workspaceId);
     if (membership && (await isInvitationAcceptedBy(transaction, invitation, user.id)))
       return membership;
-    throw createInvitationNotFoundError(invitationId);
+    throw createNotFoundError("invitation", invitationId);
   });
 }
 
@@ -134,9 +129,8 @@ export function revokeInvitation(
   invitationId: string,
 ): Promise<void> {
   return writeWorkspace(context, { workspaceId: actor.workspaceId, actor }, async (write) => {
-    await assertAdmin(write, actor);
     const invitation = await getInvitation(write.transaction, invitationId);
-    if (invitation.state === "accepted") throw createInvitationNotFoundError(invitationId);
+    if (invitation.state === "accepted") throw createNotFoundError("invitation", invitationId);
     if (invitation.state === "pending") closeInvitation(write, invitation, "revoked");
   });
 }

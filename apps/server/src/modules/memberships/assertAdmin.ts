@@ -1,12 +1,7 @@
-import { DomainError } from "@hazroom/domain/errors";
+import { assertPermission, getPrincipal } from "@hazroom/domain/permissions";
 import type { MemberActor } from "../access/actor";
-import type { WorkspaceWrite } from "../write-path/writeWorkspace";
-import { findMembershipRecord } from "./repository";
 
-/** Reads the role under the log's lock: `actor` may have been demoted while waiting for it. */
-export async function assertAdmin(write: WorkspaceWrite, actor: MemberActor): Promise<void> {
-  const membership = await findMembershipRecord(write.transaction, { id: actor.membershipId });
-  if (membership?.role !== "admin") {
-    throw new DomainError("forbidden", `membership ${actor.membershipId} is not an admin`);
-  }
+/** For a write that a route's `adminOnly` cannot guard, because a replay or the body decides. */
+export function assertAdmin(actor: MemberActor): void {
+  assertPermission(getPrincipal({ ...actor, userId: actor.id }), "workspace.manage");
 }

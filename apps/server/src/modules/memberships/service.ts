@@ -34,7 +34,7 @@ export function updateMembership(
       membershipId === actor.membershipId &&
       changes.role === undefined &&
       changes.isEngineer === undefined;
-    if (!isSelfService) await assertAdmin(write, actor);
+    if (!isSelfService) assertAdmin(actor);
 
     const { displayName, email, ...previous } = await getMembership(
       write.transaction,

@@ -1,4 +1,4 @@
-import { DomainError } from "@hazroom/domain/errors";
+import { createNotFoundError } from "@hazroom/domain/errors";
 import type { Workspace } from "@hazroom/domain/schemas/workspace";
 import type { Database } from "../../database/connection";
 
@@ -7,9 +7,7 @@ export function getWorkspace(database: Database, workspaceId: string): Promise<W
     .selectFrom("workspaces")
     .selectAll()
     .where("id", "=", workspaceId)
-    .executeTakeFirstOrThrow(
-      () => new DomainError("not_found", `workspace ${workspaceId} not found`),
-    );
+    .executeTakeFirstOrThrow(() => createNotFoundError("workspace", workspaceId));
 }
 
 export function listWorkspacesOfUser(database: Database, userId: string): Promise<Workspace[]> {

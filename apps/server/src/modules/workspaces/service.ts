@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DomainError } from "@hazroom/domain/errors";
+import { createNotFoundError } from "@hazroom/domain/errors";
 import { PLAN_LIMITS } from "@hazroom/domain/plans";
 import type { CreateWorkspaceBody, Workspace } from "@hazroom/domain/schemas/workspace";
 import type { ServerContext } from "../../context";
@@ -14,7 +14,7 @@ import { getWorkspace } from "./repository";
 /** Creates a Basic workspace with `actor` as its admin. */
 export function createWorkspace(
   context: ServerContext,
-  actor: Actor,
+  actor: Actor & { id: string },
   input: CreateWorkspaceBody,
 ): Promise<{ record: Workspace; isReplay: boolean }> {
   const workspaceId = input.id ?? randomUUID();
@@ -25,8 +25,7 @@ export function createWorkspace(
     const write = await openWorkspaceLog(scope, { workspaceId, actor, isNew: true });
     if (await write.findReplay(workspaceId, ["workspace.created"])) {
       const membership = await findMembershipRecord(write.transaction, membershipKey);
-      if (!membership?.active)
-        throw new DomainError("not_found", `workspace ${workspaceId} not found`);
+      if (!membership?.active) throw createNotFoundError("workspace", workspaceId);
       return { isReplay: true, record: await getWorkspace(write.transaction, workspaceId) };
     }
 

@@ -1,0 +1,28 @@
+export const workspaces = {
+  title: "Workspaces",
+  signedInAs: "Signed in as {{email}}",
+  welcome: "Welcome, {{name}}",
+  welcomeMessage:
+    "A workspace holds your team’s studies, members and plan. Create one, or ask a colleague to invite {{email}}.",
+  yours: "Your workspaces",
+  current: "Current",
+  accessLost:
+    "You no longer have access to the workspace you were in. One of its admins can add you back.",
+  invitations: "Invitations",
+  invitedBy: "Invited by {{name}} · {{rights}}",
+  accept: "Accept",
+  acceptLabel: "Accept the invitation to {{name}}",
+  acceptFailed: "Couldn’t join {{name}}",
+  new: "New workspace",
+  newHint: "It starts on Basic, which is free and includes one complete study.",
+  name: "Workspace name",
+  namePlaceholder: "Your company or site",
+  nameRequired: "Enter a name for the workspace.",
+  engineerQuestion: "Are you an engineer?",
+  engineerRequired: "Choose one of the two.",
+  engineerYes: "I’m an engineer",
+  engineerYesHint: "I may accept or reject AI suggestions in my own name",
+  engineerNo: "I’m not an engineer",
+  engineerNoHint: "I can do everything else",
+  create: "Create workspace",
+} as const;

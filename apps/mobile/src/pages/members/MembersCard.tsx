@@ -1,0 +1,52 @@
+import type { Membership } from "@hazroom/domain/schemas/workspace";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Hint } from "../../components/Hint";
+import { useMembers } from "../../hooks/useMembers";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { DividedList } from "../settings/DividedList";
+import { InviteButton } from "./InviteButton";
+import { MemberDialog } from "./MemberDialog";
+import { MemberRow } from "./MemberRow";
+import { SentInvitationRow } from "./SentInvitationRow";
+import { useSentInvitations } from "./useSentInvitations";
+
+const MAX_MEMBER_ROWS = 6;
+const MAX_INVITATION_ROWS = 2;
+
+/** The first members and the newest invitations. The Members screen lists them all. */
+export function MembersCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isAdmin } = useWorkspace();
+  const { activeMembers } = useMembers();
+  const invitations = useSentInvitations();
+  const [openMember, setOpenMember] = useState<Membership | null>(null);
+
+  return (
+    <Card
+      title={t("members.title")}
+      subtitle={t("members.engineersOnly")}
+      action={isAdmin && <InviteButton />}
+    >
+      <DividedList>
+        {activeMembers.slice(0, MAX_MEMBER_ROWS).map((member) => (
+          <MemberRow key={member.id} member={member} variant="plain" onOpen={setOpenMember} />
+        ))}
+        {invitations.slice(-MAX_INVITATION_ROWS).map((invitation) => (
+          <SentInvitationRow key={invitation.id} invitation={invitation} variant="plain" />
+        ))}
+      </DividedList>
+      {!isAdmin && <Hint message={t("members.adminOnly")} />}
+      <Button
+        label={t("members.seeAll")}
+        variant="tonal"
+        onPress={() => navigation.navigate("Members")}
+      />
+      {openMember && <MemberDialog member={openMember} onClose={() => setOpenMember(null)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../components/Card";
+import { Column } from "../../components/Column";
+import { ProgressRing } from "../../components/ProgressRing";
+import { Row } from "../../components/Row";
+import { StatusBadge } from "../../components/StatusBadge";
+import { Text } from "../../components/Text";
+import { useEntitlement } from "../../hooks/useEntitlement";
+import { useLayout } from "../../theme/useLayout";
+import { ManageSubscriptionButton } from "./ManageSubscriptionButton";
+import { getSubscriptionState } from "./subscriptionState";
+
+const BADGE_BY_STATE = {
+  free: { tone: "neutral" },
+  active: { tone: "info", icon: "RecordCircle" },
+  grace: { tone: "error", icon: "Clock" },
+  unpaid: { tone: "error", icon: "Warning2" },
+  canceled: { tone: "neutral" },
+  unconfirmed: { tone: "neutral" },
+} as const;
+
+/** The plan, its status and the study count against its limit. */
+export function PlanCard({ children }: { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const entitlement = useEntitlement();
+  const { plan, studyCount, studyLimit } = entitlement;
+  const state = getSubscriptionState(entitlement);
+  const usage =
+    studyLimit === null
+      ? {
+          progress: 0,
+          label: String(studyCount),
+          accessibilityLabel: t("plan.unlimitedUsage", { count: studyCount }),
+        }
+      : {
+          progress: Math.min(1, studyCount / studyLimit),
+          label: `${studyCount}/${studyLimit}`,
+          accessibilityLabel: t("plan.usage", { used: studyCount, count: studyLimit }),
+        };
+
+  return (
+    <Card>
+      <Row gap={isCompact ? 16 : 24}>
+        <Column gap={4} align="center">
+          <ProgressRing size={isCompact ? 92 : 124} {...usage} />
+          <Text variant="label">{t("plan.studies")}</Text>
+        </Column>
+        <Column flex={1}>
+          <Row justify="space-between" isWrapping>
+            <Text variant={isCompact ? "titleLarge" : "headline"} isHeading>
+              {t(`plan.names.${plan}`)}
+            </Text>
+            <StatusBadge label={t(`plan.status.${state}`)} {...BADGE_BY_STATE[state]} />
+          </Row>
+          <Text variant={isCompact ? "label" : "body"} color="onSurfaceVariant">
+            {t(studyLimit === null ? "plan.unlimitedOwnership" : "plan.ownership")}
+          </Text>
+          {!isCompact && <ManageSubscriptionButton />}
+        </Column>
+      </Row>
+      {isCompact && <ManageSubscriptionButton />}
+      {children}
+    </Card>
+  );
+}

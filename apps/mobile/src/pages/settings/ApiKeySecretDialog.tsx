@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { Dialog } from "../../components/Dialog";
+import { useApiClient } from "../../hooks/useApiClient";
+import { CopyableValue } from "./CopyableValue";
+
+export type ApiKeySecret = { name: string; secret: string };
+
+export function ApiKeySecretDialog({
+  name,
+  secret,
+  onClose,
+}: ApiKeySecret & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { baseUrl } = useApiClient();
+  return (
+    <Dialog
+      icon="Key"
+      title={t("settings.apiKeys.secretTitle")}
+      subtitle={t("settings.apiKeys.secretMessage", { name })}
+      onClose={onClose}
+      actions={<Button label={t("common.done")} size="large" isFlexible onPress={onClose} />}
+    >
+      <CopyableValue label={t("settings.apiKeys.secret")} value={secret} />
+      <CopyableValue label={t("settings.apiKeys.serverAddress")} value={baseUrl} />
+    </Dialog>
+  );
+}

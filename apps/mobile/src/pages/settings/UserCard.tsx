@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Avatar } from "../../components/Avatar";
+import { Card } from "../../components/Card";
+import { ListItem } from "../../components/ListItem";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { useLayout } from "../../theme/useLayout";
+import { SignOutButton } from "../auth/SignOutButton";
+import { DividedList } from "./DividedList";
+import { SettingsRow } from "./SettingsRow";
+
+export function UserCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isCompact } = useLayout();
+  const { displayName } = useCurrentUser();
+  const { workspace } = useWorkspace();
+  const signOutButton = (
+    <SignOutButton variant="tonal" onReviewUnsynced={() => navigation.navigate("Sync")} />
+  );
+
+  return (
+    <Card>
+      <DividedList>
+        <ListItem
+          variant="plain"
+          leading={<Avatar name={displayName} tone="strong" />}
+          title={displayName}
+          subtitle={t("settings.signedIn")}
+          trailing={!isCompact && signOutButton}
+        />
+        <SettingsRow
+          icon="UserEdit"
+          title={t("settings.account.title")}
+          subtitle={t("settings.account.hint")}
+          onPress={() => navigation.navigate("Account")}
+        />
+        <SettingsRow
+          icon="Buildings"
+          title={t("settings.account.switchWorkspace")}
+          subtitle={workspace.name}
+          onPress={() => navigation.navigate("Workspaces")}
+        />
+      </DividedList>
+      {isCompact && signOutButton}
+    </Card>
+  );
+}
