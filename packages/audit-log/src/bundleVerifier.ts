@@ -8,6 +8,7 @@ import type { AuditEvent } from "./event";
 import { parseEventLine } from "./eventText";
 import { addFailure, isFailureListFull, type VerificationFailure } from "./failures";
 import type { VerifierKey } from "./keys";
+import { compareFileHash } from "./loggedFiles";
 import { LogVerifier } from "./logVerifier";
 import { type ByteSource, listZipEntries } from "./zipEntries";
 
@@ -94,12 +95,12 @@ async function checkEntries(
   // Identical images share one entry.
   const sha256ByEntryName = new Map<string, Promise<string | null>>();
   await verifier.checkFiles(
-    async ({ entryName }) => {
+    async ({ entryName, sha256 }) => {
       const entry = entryByName.get(entryName ?? "");
-      if (!entry) return null;
-      const sha256 = sha256ByEntryName.get(entry.name) ?? hashEntry(entry, crypto);
-      sha256ByEntryName.set(entry.name, sha256);
-      return sha256;
+      if (!entry) return "file_missing";
+      const actualSha256 = sha256ByEntryName.get(entry.name) ?? hashEntry(entry, crypto);
+      sha256ByEntryName.set(entry.name, actualSha256);
+      return compareFileHash(sha256, await actualSha256);
     },
     ["export"],
   );

@@ -1,15 +1,9 @@
 import { base64 } from "@scure/base";
-import { areBytesEqual, decodeBase64, formatFingerprint } from "./bytes";
+import { decodeBase64, formatFingerprint } from "./bytes";
 import type { AuditCrypto } from "./crypto";
 import { AuditLogError } from "./errors";
 import type { Signer, VerifierKey } from "./keys";
-import {
-  computeRootHash,
-  type Frontier,
-  HASH_BYTE_COUNT,
-  listFrontierNodes,
-  type TreeHead,
-} from "./merkle";
+import { type Frontier, HASH_BYTE_COUNT, isFrontierOf, type TreeHead } from "./merkle";
 import { parseNote, signNote, verifyNote } from "./note";
 
 /** Origin, tree size and root hash, then optional extension lines. */
@@ -78,14 +72,7 @@ export function verifyLogHead(
   verifierKeys: readonly VerifierKey[],
   crypto: AuditCrypto,
 ): void {
-  const { treeSize, rootHash } = openCheckpoint(checkpoint, origin, verifierKeys, crypto);
-  if (
-    frontier.size !== treeSize ||
-    // The root hash alone is a list that folds to the root, so the shape is checked too.
-    frontier.hashes.length !== listFrontierNodes(treeSize).length ||
-    frontier.hashes.some((hash) => hash.length !== HASH_BYTE_COUNT) ||
-    !areBytesEqual(computeRootHash(frontier, crypto), rootHash)
-  ) {
+  if (!isFrontierOf(frontier, openCheckpoint(checkpoint, origin, verifierKeys, crypto), crypto)) {
     const message = `frontier of size ${frontier.size} does not match the checkpoint of ${origin}`;
     throw new AuditLogError("root_mismatch", message);
   }

@@ -3,8 +3,8 @@ import type { AuditCrypto } from "./crypto";
 import { type AuditEvent, hashPayloadText, listDifferingFields } from "./event";
 import type { ParsedEvent } from "./eventText";
 import { addFailure, type FailureCode, type VerificationFailure } from "./failures";
-import { getLoggedFile, type LoggedFile } from "./loggedFiles";
-import { appendLeaf, computeRootHash, EMPTY_FRONTIER, hashLeaf, type TreeHead } from "./merkle";
+import { type FileFault, getLoggedFile, type LoggedFile } from "./loggedFiles";
+import { appendLeaf, EMPTY_FRONTIER, hashLeaf, isFrontierOf, type TreeHead } from "./merkle";
 
 type RecordFields = Readonly<Record<string, unknown>>;
 
@@ -16,8 +16,7 @@ type LoggedRecord = {
   record: RecordFields;
 };
 
-/** Returns the hex SHA-256 of the file's bytes, or null if there is no such file. */
-type FileHasher = (file: LoggedFile) => Promise<string | null>;
+type FileInspector = (file: LoggedFile) => Promise<FileFault | null>;
 
 function getRecordKey(recordType: string, id: string): string {
   return `${recordType} ${id}`;
@@ -51,11 +50,8 @@ export class LogVerifier {
   }
 
   /** Returns whether the events added so far are exactly the tree of `treeHead`. */
-  matchesTreeHead({ treeSize, rootHash }: TreeHead): boolean {
-    return (
-      this.eventCount === treeSize &&
-      areBytesEqual(computeRootHash(this.frontier, this.crypto), rootHash)
-    );
+  matchesTreeHead(treeHead: TreeHead): boolean {
+    return isFrontierOf(this.frontier, treeHead, this.crypto);
   }
 
   /**
@@ -126,15 +122,13 @@ export class LogVerifier {
   }
 
   async checkFiles(
-    hashFile: FileHasher,
+    inspectFile: FileInspector,
     ignoredRecordTypes: readonly string[] = [],
   ): Promise<void> {
     for (const logged of this.loggedRecords.values()) {
       const file = ignoredRecordTypes.includes(logged.recordType) ? null : getLoggedFile(logged);
-      if (!file) continue;
-      const actualSha256 = await hashFile(file);
-      if (actualSha256 === file.sha256) continue;
-      this.failRecord(actualSha256 === null ? "file_missing" : "file_altered", logged);
+      const fault = file && (await inspectFile(file));
+      if (fault) this.failRecord(fault, logged);
     }
   }
 

@@ -1,4 +1,4 @@
-import { concatenateBytes } from "./bytes";
+import { areBytesEqual, concatenateBytes } from "./bytes";
 import type { AuditCrypto } from "./crypto";
 
 export const HASH_BYTE_COUNT = 32;
@@ -73,6 +73,16 @@ export function listFrontierNodes(size: number, offset = 0): TreeNode[] {
     nodes.push({ sequence, level });
   }
   return nodes;
+}
+
+export function isFrontierOf(frontier: Frontier, tree: TreeHead, crypto: AuditCrypto): boolean {
+  return (
+    frontier.size === tree.treeSize &&
+    // The root hash alone is a list that folds to the root, so the shape is checked too.
+    frontier.hashes.length === listFrontierNodes(tree.treeSize).length &&
+    frontier.hashes.every((hash) => hash.length === HASH_BYTE_COUNT) &&
+    areBytesEqual(computeRootHash(frontier, crypto), tree.rootHash)
+  );
 }
 
 /** The stored form of a list of hashes. */

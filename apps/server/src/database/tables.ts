@@ -1,4 +1,6 @@
 import type { RecordType, StudyRecordByType } from "@hazroom/domain/recordChange";
+import type { AuditVerification } from "@hazroom/domain/schemas/auditEvent";
+import type { ColumnType } from "kysely";
 import type { AccountTables } from "./accountTables";
 
 // Columns are named exactly as the fields of their record, so a row is a record.
@@ -48,6 +50,20 @@ export type AuditEventRow = {
   subtreeHashes: Uint8Array;
 };
 
-type LogTables = { audit_logs: LogHead; audit_events: AuditEventRow };
+type AuditVerificationRow = Omit<AuditVerification, "failures"> & {
+  failures: ColumnType<AuditVerification["failures"], never, string>;
+  requestedBy: string;
+};
 
-export type Tables = AccountTables & LogTables & StudyTables;
+type LogTables = {
+  audit_logs: LogHead;
+  audit_events: AuditEventRow;
+  audit_verifications: AuditVerificationRow;
+};
+
+/** An assignment of a recommendation whose owner has not been mailed yet. */
+export type PendingAssignment = { studyId: string; ownerId: string; recommendationId: string };
+
+type MailTables = { pending_assignments: PendingAssignment };
+
+export type Tables = MailTables & AccountTables & LogTables & StudyTables;

@@ -99,6 +99,10 @@ export const AuditVerification = Type.Object({
 });
 export type AuditVerification = Static<typeof AuditVerification>;
 
+export const VerificationRequest = Nullable(
+  Type.Object({ id: Type.Optional(Uuid) }, CLOSED_OBJECT),
+);
+
 export const DiscrepancyRequest = Type.Object(
   { id: Type.Optional(Uuid), checkpoint: Type.String() },
   CLOSED_OBJECT,
