@@ -1,0 +1,65 @@
+import { ACCOUNT_QUERY_KEY } from "../../services/accountQueries";
+import { createRetryScheduler } from "../retryScheduler";
+import type { UserContext } from "../syncContext";
+import { getCachedStudy, getStudyQueryKey, isStudyObserved } from "./studyQueries";
+import type { StudySync } from "./studySync";
+
+/** Every write in a workshop reaches every device, so the lists are not refetched for each one. */
+const STUDY_LIST_INTERVAL_MS = 2_000;
+
+export type Invalidation = {
+  invalidateAll: () => void;
+  invalidateAccount: () => void;
+  invalidateWorkspace: (workspaceId: string) => void;
+  invalidateStudy: (studyId: string, sequence?: number) => void;
+  refetchStudyLists: () => Promise<void>;
+};
+
+export function createInvalidation(context: UserContext, studySync: StudySync): Invalidation {
+  const { queryClient } = context;
+
+  const refetchStudyLists = (): Promise<void> =>
+    queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.dependsOnStudies === true });
+
+  const requestStudyListRefetch = createRetryScheduler(context, async () => {
+    await refetchStudyLists();
+    await new Promise((resolve) => setTimeout(resolve, STUDY_LIST_INTERVAL_MS));
+    return { isComplete: true };
+  });
+
+  /** A closed study is fetched when it is opened, or by the prefetch that follows the list. */
+  function refreshIfObserved(studyId: string, sequence?: number): void {
+    if (isStudyObserved(queryClient, studyId)) {
+      void studySync.refreshStudy(studyId, sequence);
+    } else {
+      void queryClient.invalidateQueries({ queryKey: getStudyQueryKey(studyId) });
+    }
+  }
+
+  function invalidateAccount(): void {
+    void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  }
+
+  return {
+    invalidateAll() {
+      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== "study" });
+      for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: ["study"] })) {
+        refreshIfObserved(String(queryKey[1]));
+      }
+    },
+    invalidateAccount,
+    invalidateWorkspace(workspaceId) {
+      invalidateAccount();
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => queryKey[1] === workspaceId,
+      });
+    },
+    invalidateStudy(studyId, sequence) {
+      if (getCachedStudy(queryClient, studyId)?.sequence !== sequence) {
+        refreshIfObserved(studyId, sequence);
+      }
+      requestStudyListRefetch();
+    },
+    refetchStudyLists,
+  };
+}

@@ -1,0 +1,23 @@
+import type { ApiError } from "../../api/ApiError";
+
+/**
+ * - `unreachable`: nothing can be sent, and the item is not at fault.
+ * - `throttled`: the server asks to wait.
+ * - `transient`: this attempt failed on the way.
+ * - `server_error`: the server failed on this request, perhaps because of its content.
+ * - `refused`: the server will answer the same request in the same way.
+ */
+export type FailureKind = "unreachable" | "throttled" | "transient" | "server_error" | "refused";
+
+const AUTHENTICATION_STATUSES = [401, 407, 511];
+
+export function classifyFailure({ code, status }: ApiError, isHealthy: boolean): FailureKind {
+  if (!isHealthy) return "unreachable";
+  if (status === null) return "transient";
+  if (AUTHENTICATION_STATUSES.includes(status)) return "unreachable";
+  if (status === 429 || status === 503) return "throttled";
+  if (status === 500) return "server_error";
+  if (status < 400 || status > 500 || code === "checksum_mismatch") return "transient";
+  // A proxy's refusal may have ended before the health check, so one alone rejects nothing.
+  return code === "unexpected_response" ? "server_error" : "refused";
+}
