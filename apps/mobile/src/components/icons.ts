@@ -1,6 +1,7 @@
 // The package index would add every Iconsax icon (5 MB) to the bundle, so each is imported by file.
 import Add from "iconsax-react-native/dist/cjs/Add";
 import Archive from "iconsax-react-native/dist/cjs/Archive";
+import ArrowCircleUp2 from "iconsax-react-native/dist/cjs/ArrowCircleUp2";
 import ArrowDown2 from "iconsax-react-native/dist/cjs/ArrowDown2";
 import ArrowLeft2 from "iconsax-react-native/dist/cjs/ArrowLeft2";
 import ArrowRight from "iconsax-react-native/dist/cjs/ArrowRight";
@@ -86,6 +87,7 @@ import Warning2 from "iconsax-react-native/dist/cjs/Warning2";
 export const ICONS = {
   Add,
   Archive,
+  ArrowCircleUp2,
   ArrowDown2,
   ArrowLeft2,
   ArrowRight,

@@ -2,6 +2,8 @@
 export type PickedImageReference = { uri: string; fileName: string };
 
 export type PickedImage = PickedImageReference & {
+  /** True if the file is older than the request, as when a browser has no camera to open. */
+  isExistingFile?: boolean;
   /** Returns the capture time in the file's own metadata, or null if it has none. */
   readCaptureTime: () => Promise<string | null>;
   /** Deletes the picker's copy, which still has its location and other metadata. */

@@ -1,27 +1,34 @@
 import axios from "axios";
-import type { PhotoUploader } from "../../domain/PhotoUploader";
+import type { PhotoUploader, UploadRequest, UploadResponse } from "../../domain/PhotoUploader";
 import type { WebFileStore } from "./webFileStore";
+
+export async function uploadWebFile(
+  file: File,
+  { url, headers, fields, signal, onProgress }: Omit<UploadRequest, "filePath">,
+): Promise<UploadResponse> {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) formData.append(name, value);
+  formData.append("file", file);
+
+  const response = await axios.post<string>(url, formData, {
+    headers,
+    signal,
+    responseType: "text",
+    validateStatus: null,
+    onUploadProgress: ({ loaded, total = file.size }) => onProgress(loaded, total),
+  });
+  return {
+    status: response.status,
+    headers: { ...response.headers } as Record<string, string>,
+    body: response.data,
+  };
+}
 
 export function createWebPhotoUploader(fileStore: WebFileStore): PhotoUploader {
   return {
-    async uploadFile({ url, headers, fields, filePath, signal, onProgress }) {
-      const formData = new FormData();
-      for (const [name, value] of Object.entries(fields)) formData.append(name, value);
+    async uploadFile({ filePath, ...request }) {
       const blob = await fileStore.readBlob(filePath);
-      formData.append("file", new File([blob], "photo.jpg", { type: "image/jpeg" }));
-
-      const response = await axios.post<string>(url, formData, {
-        headers,
-        signal,
-        responseType: "text",
-        validateStatus: null,
-        onUploadProgress: ({ loaded, total = blob.size }) => onProgress(loaded, total),
-      });
-      return {
-        status: response.status,
-        headers: { ...response.headers } as Record<string, string>,
-        body: response.data,
-      };
+      return uploadWebFile(new File([blob], "photo.jpg", { type: "image/jpeg" }), request);
     },
   };
 }
