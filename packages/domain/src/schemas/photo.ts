@@ -2,6 +2,7 @@ import Type, { type Static } from "typebox";
 import {
   CLOSED_OBJECT,
   MediumText,
+  Nullable,
   NullableString,
   RecordNumber,
   Sha256,
@@ -21,6 +22,8 @@ export const Photo = Type.Object({
   /** Always `uploaded` on the server; the other states exist in a device's outbox. */
   uploadState: Type.Enum(["queued", "uploaded", "failed"]),
   sha256: Sha256,
+  /** The gallery and the report show the thumbnail. Null only on a device, before the upload. */
+  thumbnailSha256: Nullable(Sha256),
   width: Type.Integer(),
   height: Type.Integer(),
   byteCount: Type.Integer(),

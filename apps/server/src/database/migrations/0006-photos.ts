@@ -10,6 +10,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       "storageKey" text NOT NULL,
       "uploadState" text NOT NULL CHECK ("uploadState" = 'uploaded'),
       sha256 text NOT NULL,
+      "thumbnailSha256" text NOT NULL,
       width integer NOT NULL,
       height integer NOT NULL,
       "byteCount" integer NOT NULL,
