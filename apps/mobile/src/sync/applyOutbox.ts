@@ -17,6 +17,7 @@ function createQueuedPhoto({ photo, status }: PhotoItem, actor: Member): Photo {
     lastSequence: 0,
     number: null,
     storageKey: "",
+    thumbnailSha256: null,
     uploadState: status.state === "rejected" ? "failed" : "queued",
     takenBy: actor.userId,
     takenByName: actor.displayName,
