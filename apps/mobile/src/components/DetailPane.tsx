@@ -15,6 +15,8 @@ type DetailPaneProps = {
   actionsNote?: ReactNode;
   /** When false, `children` fill the pane and do their own scrolling. */
   isScrollable?: boolean;
+  /** A change scrolls back to the top without remounting the content. */
+  scrollKey?: string;
 };
 
 /** Below this window height, divided by the font scale, pinned parts would crowd out the content. */
@@ -26,6 +28,7 @@ export function DetailPane({
   actions,
   actionsNote,
   isScrollable = true,
+  scrollKey,
 }: DetailPaneProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
@@ -55,7 +58,7 @@ export function DetailPane({
         <Column style={{ padding, paddingBottom: 8 }}>{header}</Column>
       )}
       {isScrollable ? (
-        <ScrollArea contentStyle={contentStyle}>
+        <ScrollArea scrollKey={scrollKey} contentStyle={contentStyle}>
           {!isPinned && header}
           {children}
           {!isPinned && footer}

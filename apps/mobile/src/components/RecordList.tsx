@@ -1,5 +1,13 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { Column } from "./Column";
 import { SectionLabel } from "./SectionLabel";
@@ -31,6 +39,8 @@ type RecordListProps<Item> = {
   gap?: number;
   /** Set inside a card or dialog, which already keeps clear of the tab bar. */
   isNested?: boolean;
+  /** The key of an item to scroll into view whenever it changes. */
+  revealKey?: string;
   onEndReached?: () => void;
   onRefresh?: () => Promise<unknown>;
 };
@@ -57,6 +67,7 @@ export function RecordList<Item>({
   columnCount = 1,
   gap = 8,
   isNested,
+  revealKey,
   onEndReached,
   onRefresh,
 }: RecordListProps<Item>): ReactNode {
@@ -67,6 +78,22 @@ export function RecordList<Item>({
     () => buildRows(sections ?? [{ key: "", items: items ?? [] }], columnCount),
     [sections, items, columnCount],
   );
+
+  const listRef = useRef<FlashListRef<ListRow<Item>>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const revealItem = useEffectEvent((key: string) => {
+    const index = rows.findIndex(
+      (row) =>
+        row.type === "items" &&
+        row.items
+          .slice(row.startIndex, row.startIndex + columnCount)
+          .some((item) => getKey(item) === key),
+    );
+    if (index >= 0 && listRef.current) revealRow(listRef.current, index, action ? 0 : bottomInset);
+  });
+  useEffect(() => {
+    if (isLoaded && revealKey !== undefined) revealItem(revealKey);
+  }, [isLoaded, revealKey]);
 
   const renderRow = useCallback<ListRenderItem<ListRow<Item>>>(
     ({ item: row }) => {
@@ -109,6 +136,8 @@ export function RecordList<Item>({
         </Column>
       )}
       <FlashList
+        ref={listRef}
+        onLoad={() => setIsLoaded(true)}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) =>
@@ -135,6 +164,15 @@ export function RecordList<Item>({
       )}
     </View>
   );
+}
+
+/** Scrolls to a row unless all of it is in view. The tab bar covers `coveredHeight` of the list. */
+function revealRow<Row>(list: FlashListRef<Row>, index: number, coveredHeight: number): void {
+  const layout = list.getLayout(index);
+  if (!layout) return;
+  const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+  const isInView = top >= 0 && top + layout.height <= list.getWindowSize().height - coveredHeight;
+  if (!isInView) void list.scrollToIndex({ index, viewPosition: 0.3, animated: false });
 }
 
 function getItemId(item: unknown): string {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { PANE_GAP } from "../theme/metrics";
@@ -10,6 +10,8 @@ type ScrollAreaProps = {
   /** Centres content that is shorter than the area. */
   isCentered?: boolean;
   maxWidth?: number;
+  /** A change scrolls back to the top without remounting the content. */
+  scrollKey?: string;
   contentStyle?: StyleProp<ViewStyle>;
 };
 
@@ -21,11 +23,19 @@ export function ScrollArea({
   gap = PANE_GAP,
   isCentered,
   maxWidth,
+  scrollKey,
   contentStyle,
 }: ScrollAreaProps): ReactNode {
   const paddingBottom = useBottomInset();
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+
+  useEffect(() => {
+    if (scrollKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       tabIndex={0}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"

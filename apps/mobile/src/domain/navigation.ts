@@ -14,6 +14,7 @@ export type RootStackParamList = {
   MagicLink: { email?: string; code?: string } | undefined;
   AccountLoading: undefined;
   CompleteProfile: undefined;
+  WorkspaceSetup: undefined;
   Workspaces: undefined;
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   Plan: undefined;
@@ -25,7 +26,7 @@ export type RootStackParamList = {
   WorkspaceRecommendations: { filter: "mine" | "late" };
   WorkspaceTrail: undefined;
   Verifier: undefined;
-  Study: StudyParams & Partial<NavigatorScreenParams<StudyTabParamList>>;
+  Study: StudyParams & NavigatorScreenParams<StudyTabParamList>;
   StudyDetails: StudyParams;
   AuditTrail: StudyParams;
   Readiness: StudyParams;

@@ -1,11 +1,13 @@
 import { useWindowDimensions } from "react-native";
 
-export type SizeClass = "compact" | "medium" | "expanded";
+type SizeClass = "compact" | "medium" | "expanded";
 
 type Layout = {
   sizeClass: SizeClass;
   isCompact: boolean;
   isExpanded: boolean;
+  /** Whether the system text size calls for fewer things side by side. */
+  hasLargeText: boolean;
   gutter: number;
   width: number;
   height: number;
@@ -13,12 +15,21 @@ type Layout = {
 
 const MEDIUM_MIN_WIDTH = 600;
 const EXPANDED_MIN_WIDTH = 960;
+const LARGE_FONT_SCALE = 1.5;
 
 /** Classifies the window rather than the screen, so that split screen gets the right layout. */
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isCompact = width < MEDIUM_MIN_WIDTH;
   const isExpanded = width >= EXPANDED_MIN_WIDTH;
   const sizeClass = isCompact ? "compact" : isExpanded ? "expanded" : "medium";
-  return { sizeClass, isCompact, isExpanded, gutter: isCompact ? 18 : 24, width, height };
+  return {
+    sizeClass,
+    isCompact,
+    isExpanded,
+    hasLargeText: fontScale >= LARGE_FONT_SCALE,
+    gutter: isCompact ? 18 : 24,
+    width,
+    height,
+  };
 }

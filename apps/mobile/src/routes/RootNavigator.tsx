@@ -1,0 +1,98 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import type { ComponentType, ReactNode } from "react";
+import { Platform } from "react-native";
+import type { RootStackParamList } from "../domain/navigation";
+import type { SignInAccessoryProps } from "../domain/SignInAccessory";
+import { useAccountStage } from "../hooks/useAccountStage";
+import { AuditTrailScreen } from "../pages/audit/AuditTrailScreen";
+import { ReadinessScreen } from "../pages/audit/ReadinessScreen";
+import { VerifierScreen } from "../pages/audit/VerifierScreen";
+import { WorkspaceTrailScreen } from "../pages/audit/WorkspaceTrailScreen";
+import { AccountLoadingScreen } from "../pages/auth/AccountLoadingScreen";
+import { CompleteProfileScreen } from "../pages/auth/CompleteProfileScreen";
+import { MagicLinkScreen } from "../pages/auth/MagicLinkScreen";
+import { SignInScreen } from "../pages/auth/SignInScreen";
+import { MembersScreen } from "../pages/members/MembersScreen";
+import { PlanScreen } from "../pages/plan/PlanScreen";
+import { OpenQuestionsScreen } from "../pages/questions/OpenQuestionsScreen";
+import { WorkspaceRecommendationsScreen } from "../pages/recommendations/WorkspaceRecommendationsScreen";
+import { ReportsScreen } from "../pages/reports/ReportsScreen";
+import { ReportViewerScreen } from "../pages/reports/ReportViewerScreen";
+import { AccountScreen } from "../pages/settings/AccountScreen";
+import { ApiKeysScreen } from "../pages/settings/ApiKeysScreen";
+import { StudyDetailsScreen } from "../pages/study/StudyDetailsScreen";
+import { SyncScreen } from "../pages/sync/SyncScreen";
+import { WorkspacesScreen } from "../pages/workspaces/WorkspacesScreen";
+import { useAppSelector } from "../redux/hooks";
+import { HomeTabs } from "./HomeTabs";
+import { ScreenContainer } from "./ScreenContainer";
+import { StudyTabs } from "./StudyTabs";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // In a browser a card hides the screens below it with `display: none`, which resets their
+  // lists. `ScreenContainer` hides them without that.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+};
+
+type RootNavigatorProps = { signInAccessory?: ComponentType<SignInAccessoryProps> };
+
+/** The first screen of each stage is its initial one. */
+export function RootNavigator({ signInAccessory }: RootNavigatorProps): ReactNode {
+  const stage = useAccountStage();
+  const userId = useAppSelector((state) => state.auth.user?.id);
+
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
+      // A link that was opened while signed out is followed after sign-in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
+      {stage === "signedOut" && (
+        <Stack.Screen name="SignIn">
+          {() => <SignInScreen Accessory={signInAccessory} />}
+        </Stack.Screen>
+      )}
+      {stage === "loading" && (
+        <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
+      )}
+      {stage === "profile" && (
+        <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
+      )}
+      {stage === "workspace" && <Stack.Screen name="WorkspaceSetup" component={WorkspacesScreen} />}
+      {stage === "ready" && (
+        <Stack.Group navigationKey={userId}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
+          <Stack.Screen name="Plan" component={PlanScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="OpenQuestions" component={OpenQuestionsScreen} />
+          <Stack.Screen
+            name="WorkspaceRecommendations"
+            component={WorkspaceRecommendationsScreen}
+          />
+          <Stack.Screen name="WorkspaceTrail" component={WorkspaceTrailScreen} />
+          <Stack.Screen name="Study" component={StudyTabs} />
+          <Stack.Screen name="StudyDetails" component={StudyDetailsScreen} />
+          <Stack.Screen name="AuditTrail" component={AuditTrailScreen} />
+          <Stack.Screen name="Readiness" component={ReadinessScreen} />
+          <Stack.Screen name="Reports" component={ReportsScreen} />
+          <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
+        </Stack.Group>
+      )}
+      {(stage === "workspace" || stage === "ready") && (
+        <Stack.Screen name="Sync" component={SyncScreen} />
+      )}
+      <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+      <Stack.Screen name="Verifier" component={VerifierScreen} />
+    </Stack.Navigator>
+  );
+}

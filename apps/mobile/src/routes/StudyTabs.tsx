@@ -1,0 +1,141 @@
+import { createBottomTabNavigator, type BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useCallback, useMemo, type ComponentType, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type {
+  ScreenProps,
+  StudyTabName,
+  StudyTabParamList,
+  StudyTabProps,
+} from "../domain/navigation";
+import type { StudyView } from "../domain/StudyView";
+import { AuditNotices } from "../pages/audit/AuditNotices";
+import { PhotoCaptureProvider } from "../pages/photos/PhotoCaptureProvider";
+import { PhotosScreen } from "../pages/photos/PhotosScreen";
+import { StudyCameraButton } from "../pages/photos/StudyCameraButton";
+import { QuestionsScreen } from "../pages/questions/QuestionsScreen";
+import { RecommendationsScreen } from "../pages/recommendations/RecommendationsScreen";
+import { SessionsScreen } from "../pages/sessions/SessionsScreen";
+import { StudyHeader } from "../pages/study/StudyHeader";
+import { StudyLoader } from "../pages/study/StudyLoader";
+import { SuggestionsScreen } from "../pages/suggestions/SuggestionsScreen";
+import { OfflineBanner } from "../pages/sync/OfflineBanner";
+import { useLayout } from "../theme/useLayout";
+import type { TabItem } from "./FloatingTabBar";
+import { TAB_NAVIGATOR_PROPS, TabLayout } from "./TabLayout";
+import { useValueWhileFocused } from "./useValueWhileFocused";
+
+const Tab = createBottomTabNavigator<StudyTabParamList>();
+
+const TAB_SCREENS: [StudyTabName, ComponentType<StudyTabProps>][] = [
+  ["Sessions", SessionsScreen],
+  ["Parked", QuestionsScreen],
+  ["Suggestions", SuggestionsScreen],
+  ["Recommendations", RecommendationsScreen],
+  ["Photos", PhotosScreen],
+];
+
+export function StudyTabs({ route }: ScreenProps<"Study">): ReactNode {
+  const { studyId } = route.params;
+  return (
+    <StudyLoader key={studyId} studyId={studyId}>
+      {(snapshot) => (
+        <PhotoCaptureProvider studyId={studyId}>
+          <StudyTabNavigator snapshot={snapshot} />
+        </PhotoCaptureProvider>
+      )}
+    </StudyLoader>
+  );
+}
+
+function StudyTabNavigator({ snapshot }: { snapshot: StudyView }): ReactNode {
+  const { isCompact } = useLayout();
+  const tabs = useTabItems(snapshot);
+  const studyId = snapshot.study.id;
+
+  return (
+    <Tab.Navigator
+      {...TAB_NAVIGATOR_PROPS}
+      backBehavior="none"
+      layout={({ state, navigation, children }) => {
+        const activeName = state.routes[state.index]?.name ?? "Sessions";
+        return (
+          <TabLayout
+            tabs={tabs}
+            activeName={activeName}
+            // Another tab keeps its selection; the active tab returns to its list.
+            onSelect={(name) => navigation.navigate(name, {}, { merge: name !== activeName })}
+            action={!isCompact && <StudyCameraButton studyId={studyId} />}
+          >
+            <StudyHeader snapshot={snapshot} tabName={activeName} />
+            <OfflineBanner studyId={studyId} />
+            <AuditNotices studyId={studyId} />
+            {children}
+          </TabLayout>
+        );
+      }}
+    >
+      {TAB_SCREENS.map(([name, Screen]) => (
+        <Tab.Screen key={name} name={name}>
+          {(screenProps) => <StudyTab {...screenProps} Screen={Screen} snapshot={snapshot} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+type StudyTabHostProps = BottomTabScreenProps<StudyTabParamList> & {
+  Screen: ComponentType<StudyTabProps>;
+  snapshot: StudyView;
+};
+
+/** A hidden tab keeps its last snapshot, so that a write renders only the tab in view. */
+function StudyTab({
+  Screen,
+  snapshot: latestSnapshot,
+  route,
+  navigation,
+}: StudyTabHostProps): ReactNode {
+  const snapshot = useValueWhileFocused(latestSnapshot);
+  const selectedId = route.params?.recordId;
+  const selectRecord = useCallback(
+    (recordId: string | undefined) => navigation.setParams({ recordId }),
+    [navigation],
+  );
+
+  return useMemo(
+    () => (
+      <Screen
+        studyId={snapshot.study.id}
+        snapshot={snapshot}
+        selectedId={selectedId}
+        onSelect={selectRecord}
+      />
+    ),
+    [Screen, snapshot, selectedId, selectRecord],
+  );
+}
+
+function useTabItems({ questions, suggestions }: StudyView): TabItem<StudyTabName>[] {
+  const { t } = useTranslation();
+  const openCount = useMemo(
+    () => questions.filter(({ state }) => state === "open").length,
+    [questions],
+  );
+  const pendingCount = useMemo(
+    () => suggestions.filter(({ state }) => state === "pending").length,
+    [suggestions],
+  );
+
+  return [
+    { name: "Sessions", label: t("study.tabs.Sessions"), icon: "Profile2User" },
+    { name: "Parked", label: t("study.tabs.Parked"), icon: "MessageQuestion", count: openCount },
+    { name: "Suggestions", label: t("study.tabs.Suggestions"), icon: "Cpu", count: pendingCount },
+    {
+      name: "Recommendations",
+      label: t("study.tabs.Recommendations"),
+      shortLabel: t("study.tabs.recommendationsShort"),
+      icon: "TaskSquare",
+    },
+    { name: "Photos", label: t("study.tabs.Photos"), icon: "Gallery" },
+  ];
+}
