@@ -1,0 +1,24 @@
+import { execFileSync } from "node:child_process";
+import path from "node:path";
+
+export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
+
+/** Returns the directory of the production browser build, building it unless HAZROOM_WEB_BUILD names one. */
+export function ensureWebBuild(): string {
+  if (!process.env.HAZROOM_WEB_BUILD) {
+    const outputDirectory = path.join(PROJECT_DIRECTORY, "e2e/dist/web");
+    execFileSync("npx", ["tsx", "apps/mobile/scripts/buildWeb.mts", outputDirectory], {
+      cwd: PROJECT_DIRECTORY,
+      // A developer's own server address or Sentry DSN must not reach the build under test.
+      env: {
+        ...process.env,
+        EXPO_NO_DOTENV: "1",
+        EXPO_PUBLIC_API_URL: undefined,
+        EXPO_PUBLIC_SENTRY_DSN: undefined,
+      },
+      stdio: ["ignore", "ignore", "inherit"],
+    });
+    process.env.HAZROOM_WEB_BUILD = outputDirectory;
+  }
+  return process.env.HAZROOM_WEB_BUILD;
+}
