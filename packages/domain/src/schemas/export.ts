@@ -33,5 +33,29 @@ export const Export = Type.Object({
   ...ExportRecord.properties,
   /** Signed, and valid for five minutes. */
   downloadUrl: NullableString,
+  /** A page that shows a PDF export, signed like `downloadUrl`. */
+  viewerUrl: NullableString,
 });
 export type Export = Static<typeof Export>;
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const ExportRequest = Type.Object({
+  id: Type.Optional(Uuid),
+  format: Type.Optional(ExportFormat),
+  timeZone: Type.Optional(
+    Type.Refine(
+      Type.String({ maxLength: 64 }),
+      isTimeZone,
+      () => "must be an IANA time zone, such as Europe/London",
+    ),
+  ),
+});
+export type ExportRequest = Static<typeof ExportRequest>;

@@ -1,0 +1,64 @@
+import createBidi from "bidi-js";
+import { findFontPath } from "./fonts";
+import type { TextStyle } from "./theme";
+
+/** Characters that one font draws in one direction. */
+export type TextRun = { text: string; fontPath: string };
+
+export type TextDirection = "ltr" | "rtl";
+
+const bidi = createBidi();
+const ARABIC = /\p{Script=Arabic}/u;
+
+/**
+ * Returns `text` with printable characters and line feeds only. A character that no font has is
+ * spelled as its code point, so that the report never drops one silently.
+ */
+export function toPrintableText(text: string, variant: TextStyle["variant"]): string {
+  return text
+    .normalize("NFC")
+    .replace(/\r\n?|[\u0085\u2028\u2029]/g, "\n")
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
+    .replace(/[^\P{Cc}\n]/gu, " ")
+    .replace(/\P{ASCII}/gu, (character) =>
+      findFontPath(character, variant)
+        ? character
+        : `[U+${character.codePointAt(0)?.toString(16).toUpperCase()}]`,
+    );
+}
+
+export function getParagraphDirection(paragraph: string): TextDirection {
+  const isRightToLeft =
+    ARABIC.test(paragraph) && bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1;
+  return isRightToLeft ? "rtl" : "ltr";
+}
+
+/** Splits one line of printable text into runs, ordered from left to right. */
+export function splitRuns(
+  line: string,
+  variant: TextStyle["variant"],
+  direction: TextDirection,
+): TextRun[] {
+  const primaryFontPath = findFontPath("", variant) ?? "";
+  if (direction === "ltr" && findFontPath(line, variant) === primaryFontPath) {
+    return [{ text: line, fontPath: primaryFontPath }];
+  }
+
+  const embedding = bidi.getEmbeddingLevels(line, direction);
+  const mirroredCharacters = bidi.getMirroredCharactersMap(line, embedding.levels);
+  const runs: TextRun[] = [];
+  for (const index of bidi.getReorderedIndices(line, embedding)) {
+    const character =
+      mirroredCharacters.get(index) ?? String.fromCodePoint(line.codePointAt(index) ?? 0);
+    // bidi-js counts UTF-16 units; the first half of a pair has already given the whole character.
+    if (/\p{Cs}/u.test(character)) continue;
+    const fontPath = findFontPath(character, variant) ?? primaryFontPath;
+    const lastRun = runs.at(-1);
+    if (lastRun?.fontPath === fontPath) lastRun.text += character;
+    else runs.push({ text: character, fontPath });
+  }
+  // fontkit shapes Arabic in logical order and then reverses the glyphs itself.
+  return runs.map((run) =>
+    ARABIC.test(run.text) ? { ...run, text: Array.from(run.text).reverse().join("") } : run,
+  );
+}
