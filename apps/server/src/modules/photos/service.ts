@@ -1,5 +1,5 @@
 import { hash, randomBytes, randomUUID } from "node:crypto";
-import { DomainError } from "@hazroom/domain/errors";
+import { createIdConflictError, DomainError } from "@hazroom/domain/errors";
 import type { Photo, RedactPhotoBody, UploadPhotoBody } from "@hazroom/domain/schemas/photo";
 import type { ServerContext } from "../../context";
 import { enqueueJob } from "../../infrastructure/jobs/job";
@@ -16,7 +16,7 @@ type UploadResult = { photo: Photo; isReplay: boolean };
 
 function resolveReplay(photo: Photo, member: MemberActor, sha256: string): UploadResult {
   if (photo.takenBy !== member.id || photo.sha256 !== sha256) {
-    throw new DomainError("id_conflict", `id ${photo.id} was used with another actor or file`);
+    throw createIdConflictError(photo.id);
   }
   return { photo, isReplay: true };
 }
@@ -123,14 +123,12 @@ export async function redactPhoto(
   context: ServerContext,
   member: MemberActor,
   target: { studyId: string; photoId: string },
-  { id, reason }: RedactPhotoBody,
+  { id = randomUUID(), reason }: RedactPhotoBody,
 ): Promise<Photo> {
   const { studyId, photoId } = target;
   const photo = await writeStudy(context, { studyId, actor: member }, async (write) => {
     const replay = await write.findReplay(id, ["photo.redacted"]);
-    if (replay && replay.targetId !== photoId) {
-      throw new DomainError("id_conflict", `id ${id} redacted another photo`);
-    }
+    if (replay && replay.targetId !== photoId) throw createIdConflictError(id);
     const previous = await getRecord(write.transaction, "photo", studyId, photoId);
     if (previous.redactReason !== null) return previous;
 
