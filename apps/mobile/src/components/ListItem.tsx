@@ -43,6 +43,7 @@ export function ListItem({
   const surfaceStyles = useSurfaceStyles();
   const style = [
     styles.item,
+    variant === "inset" && styles.tile,
     variant !== "plain" && [styles.filled, surfaceStyles[variant === "card" ? "surface" : "inset"]],
   ];
   const content = (
@@ -88,6 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 6,
     borderRadius: RADIUS.control,
   },
+  tile: { flexGrow: 1 },
   filled: { paddingHorizontal: 15, paddingVertical: 13 },
   // `trailing` moves under the texts when both do not fit side by side.
   body: {

@@ -11,6 +11,7 @@ type ReasonDialogProps = {
   title: string;
   message?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   draftKey: string | null;
   label?: string;
   placeholder?: string;

@@ -10,6 +10,7 @@ import { photos } from "./en/photos";
 import { plan } from "./en/plan";
 import { questions } from "./en/questions";
 import { recommendations } from "./en/recommendations";
+import { records } from "./en/records";
 import { reports } from "./en/reports";
 import { sessions } from "./en/sessions";
 import { settings } from "./en/settings";
@@ -31,6 +32,7 @@ const translation = {
   plan,
   questions,
   recommendations,
+  records,
   reports,
   sessions,
   settings,

@@ -21,6 +21,7 @@ type SheetProps = {
   submitIcon?: IconName;
   submitVariant?: ButtonVariant;
   isSubmitDisabled?: boolean;
+  cancelLabel?: string;
   isWide?: boolean;
   draftKey: string | null;
   onClose: () => void;
@@ -75,6 +76,7 @@ function FormSheetContent({
   submitIcon,
   submitVariant,
   isSubmitDisabled,
+  cancelLabel,
   draftKey,
   ...dialogProps
 }: SheetProps & { children: ReactNode }): ReactNode {
@@ -95,7 +97,11 @@ function FormSheetContent({
     dialogProps.onClose();
   }
 
-  const cancelProps = { label: t("common.cancel"), isDisabled: isSubmitting, onPress: cancelForm };
+  const cancelProps = {
+    label: cancelLabel ?? t("common.cancel"),
+    isDisabled: isSubmitting,
+    onPress: cancelForm,
+  };
 
   return (
     <>

@@ -1,0 +1,36 @@
+const PLATFORMS = ["ios", "android"];
+
+/** Prefixes of the packages that publish ES modules, JSX or Flow, which Babel must compile. */
+const UNCOMPILED_PACKAGES = [
+  "@?expo",
+  "@?react-native",
+  "@noble",
+  "@react-navigation",
+  "@reduxjs",
+  "@scure",
+  "@sentry",
+  "canonicalize",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+  "uuid",
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: PLATFORMS.map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    // Vitest runs the `.test.ts` files, which import no React Native.
+    testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    // canonicalize exports only an `import` condition, which Jest's resolver does not match.
+    moduleNameMapper: {
+      "^canonicalize$": "<rootDir>/../../node_modules/canonicalize/lib/canonicalize.js",
+    },
+  })),
+};
