@@ -1,6 +1,7 @@
-import Type, { type Static } from "typebox";
-import { TEXT_LIMITS } from "../limits";
-import { CLOSED_OBJECT, NullableString, ShortText, Text, Uuid } from "./primitives";
+import Type, { type Static, type TString } from "typebox";
+import { TEXT_LIMITS, type TextLimit } from "../limits";
+import { validateText } from "../text";
+import { CLOSED_OBJECT, NullableString, ShortText, Uuid } from "./primitives";
 import { Email, Invitation, Membership, Workspace } from "./workspace";
 
 export const User = Type.Object({
@@ -26,8 +27,18 @@ export const Account = Type.Object({
 });
 export type Account = Static<typeof Account>;
 
+/** Unlike other text, a password is hashed as typed, without trimming. */
+function Password(limit: TextLimit): TString {
+  const lengthRule = `must have ${limit.min} to ${limit.max} characters`;
+  return Type.Refine(
+    Type.String({ description: lengthRule }),
+    (value) => validateText(value, limit) === null,
+    () => `${lengthRule}, without NUL or a lone surrogate`,
+  );
+}
+
 /** A password that is checked, not chosen: a short one is wrong rather than malformed. */
-const SubmittedPassword = Text({ min: 1, max: TEXT_LIMITS.password.max });
+const SubmittedPassword = Password({ ...TEXT_LIMITS.password, min: 1 });
 
 export const PasswordCredentials = Type.Object({ email: Email, password: SubmittedPassword });
 export type PasswordCredentials = Static<typeof PasswordCredentials>;
@@ -46,7 +57,7 @@ export const UpdateUserBody = Type.Object(
 export type UpdateUserBody = Static<typeof UpdateUserBody>;
 
 export const SetPasswordBody = Type.Object({
-  password: Text(TEXT_LIMITS.password),
+  password: Password(TEXT_LIMITS.password),
   currentPassword: Type.Optional(SubmittedPassword),
 });
 export type SetPasswordBody = Static<typeof SetPasswordBody>;

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { signOut } from "../../auth/sessionThunks";
@@ -7,21 +8,17 @@ import { Notice } from "../../components/Notice";
 import { useOutboxCounts } from "../../hooks/useOutboxCounts";
 import { useAppDispatch } from "../../redux/hooks";
 
-type SignOutButtonProps = {
-  variant: "tonal" | "text";
-  /** Opens the list of unsynced items, where that screen is reachable. */
-  onReviewUnsynced?: () => void;
-};
-
-export function SignOutButton({ variant, onReviewUnsynced }: SignOutButtonProps): ReactElement {
+export function SignOutButton({ variant }: { variant: "tonal" | "text" }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const canReview = navigation.getState()?.routeNames.includes("Sync");
   const { unsyncedCount } = useOutboxCounts();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function reviewUnsynced(): void {
     setIsConfirming(false);
-    onReviewUnsynced?.();
+    navigation.navigate("Sync");
   }
 
   return (
@@ -46,7 +43,7 @@ export function SignOutButton({ variant, onReviewUnsynced }: SignOutButtonProps)
               title={t("auth.signOut.unsyncedTitle", { count: unsyncedCount })}
               message={t("auth.signOut.unsyncedMessage")}
               action={
-                onReviewUnsynced && { label: t("auth.signOut.review"), onPress: reviewUnsynced }
+                canReview ? { label: t("auth.signOut.review"), onPress: reviewUnsynced } : undefined
               }
             />
           )}

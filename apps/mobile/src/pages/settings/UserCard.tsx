@@ -17,9 +17,7 @@ export function UserCard(): ReactElement {
   const { isCompact } = useLayout();
   const { displayName } = useCurrentUser();
   const { workspace } = useWorkspace();
-  const signOutButton = (
-    <SignOutButton variant="tonal" onReviewUnsynced={() => navigation.navigate("Sync")} />
-  );
+  const signOutButton = <SignOutButton variant="tonal" />;
 
   return (
     <Card>

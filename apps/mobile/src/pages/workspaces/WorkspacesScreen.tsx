@@ -12,6 +12,7 @@ import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useAppSelector } from "../../redux/hooks";
 import { SignOutButton } from "../auth/SignOutButton";
 import { CardColumns } from "../settings/CardColumns";
+import { OfflineBanner } from "../sync/OfflineBanner";
 import { NewWorkspaceCard } from "./NewWorkspaceCard";
 import { ReceivedInvitationRow } from "./ReceivedInvitationRow";
 import { WorkspaceRow } from "./WorkspaceRow";
@@ -28,6 +29,7 @@ export function WorkspacesScreen(): ReactElement {
       subtitle={t("workspaces.signedInAs", { email })}
       isScrollable
     >
+      <OfflineBanner />
       <QueryState query={account}>
         {({ workspaces, memberships, invitations }) => (
           <CardColumns>

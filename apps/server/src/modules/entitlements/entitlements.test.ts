@@ -1,0 +1,87 @@
+import { expect, it } from "vitest";
+import { getBody } from "../../../test/apiClient";
+import {
+  addMember,
+  createParkMutation,
+  createStudyFixture,
+  listEvents,
+  sendMutations,
+} from "../../../test/fixtures";
+import { advanceClock } from "../../../test/signIn";
+import { useTestServer } from "../../../test/testServer";
+import { setSubscription } from "./service";
+
+const MINUTES_PER_DAY = 24 * 60;
+const PAST_DUE = { plan: "professional", subscriptionStatus: "past_due" } as const;
+
+const server = useTestServer({
+  environment: { BILLING_PORTAL_URL: "https://billing.example/portal?locale=en" },
+});
+
+it("counts archived studies, and gives the billing page to admins only", async () => {
+  const { admin, workspaceId, study } = await createStudyFixture(server);
+  const member = await addMember(server, workspaceId);
+  await getBody(admin.post(`/studies/${study.id}/archive`));
+  const path = `/workspaces/${workspaceId}/entitlement`;
+
+  const entitlement = await getBody(admin.get(path));
+
+  expect(entitlement).toEqual({
+    plan: "team",
+    effectivePlan: "team",
+    subscriptionStatus: "active",
+    studyLimit: null,
+    studyCount: 1,
+    canExport: true,
+    canInvite: true,
+    graceEndsAt: null,
+    manageUrl: `https://billing.example/portal?locale=en&workspaceId=${workspaceId}`,
+  });
+  expect((await member.get(path)).body).toEqual({ ...entitlement, manageUrl: null });
+});
+
+it("ends the grace period 14 days after the first of several past_due updates", async () => {
+  const { admin, workspaceId } = await createStudyFixture(server);
+  const path = `/workspaces/${workspaceId}/entitlement`;
+  await setSubscription(server.context, workspaceId, PAST_DUE);
+  const events = await listEvents(server, workspaceId);
+
+  advanceClock(server, 13 * MINUTES_PER_DAY);
+  await setSubscription(server.context, workspaceId, PAST_DUE);
+  expect((await admin.get(path)).body).toMatchObject({
+    effectivePlan: "professional",
+    studyLimit: 25,
+  });
+
+  advanceClock(server, MINUTES_PER_DAY);
+  expect((await admin.get(path)).body).toMatchObject({
+    plan: "professional",
+    effectivePlan: "basic",
+    studyLimit: 1,
+  });
+  expect(events.at(-1)?.payload).toMatchObject({
+    actorType: "operator",
+    previousValues: { plan: "team" },
+  });
+  expect(await listEvents(server, workspaceId)).toEqual(events);
+});
+
+it("blocks new studies and exports after a lapse, and nothing in an existing study", async () => {
+  const { admin, workspaceId, study } = await createStudyFixture(server);
+  await setSubscription(server.context, workspaceId, {
+    plan: "team",
+    subscriptionStatus: "canceled",
+  });
+
+  const newStudy = await admin.post(`/workspaces/${workspaceId}/studies`, { title: "Tank farm" });
+  const newExport = await admin.post(`/studies/${study.id}/exports`, {});
+
+  expect([newStudy.body.error.code, newExport.body.error.code]).toEqual([
+    "study_limit_reached",
+    "plan_required",
+  ]);
+  expect(await sendMutations(admin, study.id, [createParkMutation()])).toMatchObject([
+    { status: "applied" },
+  ]);
+  expect((await admin.get(`/studies/${study.id}/audit-events`)).body.events).toHaveLength(2);
+});
