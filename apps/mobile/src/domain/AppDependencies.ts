@@ -1,4 +1,5 @@
 import type { DateInput } from "./DateInput";
+import type { DocumentPicker } from "./DocumentPicker";
 import type { DocumentView } from "./DocumentView";
 import type { MediaDependencies } from "./MediaDependencies";
 import type { SyncDependencies } from "./SyncDependencies";
@@ -8,4 +9,5 @@ export type AppDependencies = SyncDependencies &
   MediaDependencies & {
     DateInput: DateInput;
     DocumentView: DocumentView;
+    documentPicker: DocumentPicker;
   };

@@ -8,6 +8,7 @@ import { createMediaDependencies } from "./createMediaDependencies";
 import { createForegroundMonitor } from "./foregroundMonitor";
 import { createHttpBillingService } from "./HttpBillingService";
 import { NativeDateInput } from "./native/NativeDateInput";
+import { createNativeDocumentPicker } from "./native/nativeDocumentPicker";
 import { NativeDocumentView } from "./native/NativeDocumentView";
 import { createNativeKeyValueStorage } from "./native/nativeKeyValueStorage";
 import { createNativeTabChannel } from "./native/nativeTabChannel";
@@ -15,6 +16,7 @@ import { createNativeTokenStore } from "./native/nativeTokenStore";
 import { createNetworkMonitor } from "./networkMonitor";
 import { createProcessLockManager } from "./processLockManager";
 import { WebDateInput } from "./web/WebDateInput";
+import { createWebDocumentPicker } from "./web/webDocumentPicker";
 import { WebDocumentView } from "./web/WebDocumentView";
 import { createWebKeyValueStorage } from "./web/webKeyValueStorage";
 import { createWebLockManager } from "./web/webLockManager";
@@ -50,6 +52,7 @@ export function createDependencies({
     tabChannel: isWeb ? createWebTabChannel() : createNativeTabChannel(),
     DateInput: isWeb ? WebDateInput : NativeDateInput,
     DocumentView: isWeb ? WebDocumentView : NativeDocumentView,
+    documentPicker: isWeb ? createWebDocumentPicker() : createNativeDocumentPicker(),
     // A browser has `randomUUID` only over HTTPS, which a plant's intranet may lack.
     generateId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
     getTime: () => Date.now(),

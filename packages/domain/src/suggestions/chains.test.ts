@@ -67,13 +67,14 @@ describe("findFlaggedRecommendations", () => {
 
 it("finds a chain's recommendation from its source and from later copies only", () => {
   const chain = createChain("rejected", "accepted", "pending");
-  const suggestionById = new Map(chain.map((suggestion) => [suggestion.id, suggestion]));
   const recommendation = createSourcedRecommendation(chain[1]);
   const recommendations = [createSourcedRecommendation(undefined), recommendation];
 
-  expect(
-    chain.map((member) => findChainRecommendation(member, suggestionById, recommendations)),
-  ).toEqual([null, recommendation, recommendation]);
+  expect(chain.map((member) => findChainRecommendation(member, chain, recommendations))).toEqual([
+    null,
+    recommendation,
+    recommendation,
+  ]);
 });
 
 describe("computeTrackRecords", () => {

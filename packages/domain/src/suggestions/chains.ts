@@ -5,7 +5,7 @@ import type { Suggestion } from "../schemas/suggestion";
 // Each suggestion has at most one successor, and only the last of a chain can be pending.
 
 /** Maps a suggestion's id to the suggestion that supersedes it. */
-export function indexSuccessors(suggestions: readonly Suggestion[]): Map<string, Suggestion> {
+function indexSuccessors(suggestions: readonly Suggestion[]): Map<string, Suggestion> {
   const successorById = new Map<string, Suggestion>();
   for (const suggestion of suggestions) {
     if (suggestion.supersedesId !== null) successorById.set(suggestion.supersedesId, suggestion);
@@ -47,19 +47,26 @@ export function findFlaggedRecommendations(
   return rejectionByRecommendationId;
 }
 
+export function findPredecessor(
+  { supersedesId }: Suggestion,
+  suggestions: readonly Suggestion[],
+): Suggestion | null {
+  if (supersedesId === null) return null;
+  return suggestions.find(({ id }) => id === supersedesId) ?? null;
+}
+
 /** Returns the recommendation that `suggestion` or one of its predecessors created. */
-export function findChainRecommendation<Item extends Recommendation>(
+export function findChainRecommendation(
   suggestion: Suggestion,
-  suggestionById: ReadonlyMap<string, Suggestion>,
-  recommendations: readonly Item[],
-): Item | null {
-  const chainIds = new Set<string | null>();
-  let current: Suggestion | undefined = suggestion;
-  while (current !== undefined) {
-    chainIds.add(current.id);
-    current = current.supersedesId === null ? undefined : suggestionById.get(current.supersedesId);
-  }
-  return recommendations.find(({ sourceSuggestionId }) => chainIds.has(sourceSuggestionId)) ?? null;
+  suggestions: readonly Suggestion[],
+  recommendations: readonly Recommendation[],
+): Recommendation | null {
+  const recommendation = recommendations.find(
+    ({ sourceSuggestionId }) => sourceSuggestionId === suggestion.id,
+  );
+  if (recommendation) return recommendation;
+  const predecessor = findPredecessor(suggestion, suggestions);
+  return predecessor && findChainRecommendation(predecessor, suggestions, recommendations);
 }
 
 function findLastDecidedSuccessor(

@@ -1,0 +1,29 @@
+import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+
+/** The node and deviation, without which a proposal cannot be judged. */
+export function Scenario({ suggestion }: { suggestion: Suggestion }): ReactNode {
+  const { t } = useTranslation();
+  const parts = [
+    { label: t("common.node"), value: suggestion.node },
+    { label: t("suggestions.card.deviation"), value: suggestion.deviation },
+  ];
+  return (
+    <Row gap={18} isWrapping style={styles.row}>
+      {parts.map(({ label, value }) => (
+        <Text key={label} color="onSurfaceVariant" style={styles.text}>
+          {`${label}: `}
+          <Text weight="semibold" color={value === null ? "onSurfaceVariant" : "onSurface"}>
+            {value ?? t("suggestions.card.notStated")}
+          </Text>
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { rowGap: 0 }, text: { fontSize: 14, lineHeight: 20 } });

@@ -1,0 +1,68 @@
+import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconButton } from "../../../components/IconButton";
+import { Row } from "../../../components/Row";
+import { Text } from "../../../components/Text";
+import { useLayout } from "../../../theme/useLayout";
+import { KindBadge } from "../KindBadge";
+import { formatSuggestionLabel } from "../suggestionText";
+
+type CardHeaderProps = {
+  suggestion: Suggestion;
+  items: readonly Suggestion[];
+  index: number;
+  onSelect: (suggestionId: string) => void;
+};
+
+export function CardHeader({ suggestion, items, index, onSelect }: CardHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const [previous, next] = [items[index - 1], items[index + 1]];
+  const isBrief = isCompact || suggestion.state !== "pending";
+  const provenance = (
+    <Text variant="label" style={!isCompact && styles.provenance}>
+      <Text weight="bold" color="onSurface">
+        {formatSuggestionLabel(suggestion)}
+      </Text>
+      {` · ${isBrief ? t("suggestions.card.provenanceBrief") : t("suggestions.card.provenance")}`}
+    </Text>
+  );
+
+  return (
+    <>
+      <Row gap={0} justify="space-between" isWrapping={isCompact}>
+        <KindBadge kind={suggestion.kind} />
+        {!isCompact && provenance}
+        <Row gap={0} style={styles.pager}>
+          <IconButton
+            icon="ArrowLeft2"
+            label={t("suggestions.card.previous")}
+            variant="plain"
+            isDisabled={!previous}
+            onPress={() => previous && onSelect(previous.id)}
+          />
+          <Text variant="label" weight="semibold" style={styles.position}>
+            {t("suggestions.card.position", { position: index + 1, total: items.length })}
+          </Text>
+          <IconButton
+            icon="ArrowRight2"
+            label={t("suggestions.card.next")}
+            variant="plain"
+            isDisabled={!next}
+            onPress={() => next && onSelect(next.id)}
+          />
+        </Row>
+      </Row>
+      {isCompact && provenance}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  provenance: { flex: 1, marginLeft: 10 },
+  // The 48 dp targets extend into the pane's padding, which keeps the row as low as its badge.
+  pager: { marginVertical: -10, marginRight: -14 },
+  position: { marginHorizontal: -6, pointerEvents: "none" },
+});

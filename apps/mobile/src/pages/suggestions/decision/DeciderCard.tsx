@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Avatar } from "../../../components/Avatar";
+import { Card } from "../../../components/Card";
+import { Column } from "../../../components/Column";
+import { Row } from "../../../components/Row";
+import { Text } from "../../../components/Text";
+import { useWorkspace } from "../../../hooks/useWorkspace";
+import { EngineerSignInButton } from "./EngineerSignInButton";
+import type { Decider } from "./useDecider";
+
+export function DeciderCard({ decider }: { decider: Decider }): ReactNode {
+  const { t } = useTranslation();
+  const { workspace } = useWorkspace();
+  const { displayName, company } = decider.membership;
+
+  return (
+    <Card variant="outlined" padding={12}>
+      <Row gap={12}>
+        <Avatar name={displayName} tone="strong" size={48} />
+        <Column gap={0} flex={1}>
+          <Text variant="titleMedium">{displayName}</Text>
+          <Text variant="label">
+            {t("suggestions.decision.engineer", { company: company ?? workspace.name })}
+          </Text>
+        </Column>
+        <EngineerSignInButton label={t("suggestions.decision.notYou")} decider={decider} />
+      </Row>
+    </Card>
+  );
+}
