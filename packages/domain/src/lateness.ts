@@ -20,6 +20,12 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / MILLISECONDS_PER_DAY;
 }
 
+/** Orders calendar dates, or times in UTC, from the earliest. Null comes last. */
+export function compareDates(first: string | null, second: string | null): number {
+  if (first === second) return 0;
+  return second === null || (first !== null && first < second) ? -1 : 1;
+}
+
 export function isRecommendationLate(
   { status, dueDate }: Pick<Recommendation, "status" | "dueDate">,
   today: string,

@@ -166,6 +166,7 @@ export class TestStudy {
       storageKey: "photo.jpg",
       uploadState: "uploaded",
       sha256: "0".repeat(64),
+      thumbnailSha256: "1".repeat(64),
       width: 2048,
       height: 1536,
       byteCount: 1000,

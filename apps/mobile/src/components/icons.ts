@@ -2,6 +2,7 @@
 import Add from "iconsax-react-native/dist/cjs/Add";
 import Archive from "iconsax-react-native/dist/cjs/Archive";
 import ArrowCircleUp2 from "iconsax-react-native/dist/cjs/ArrowCircleUp2";
+import ArrowCircleRight2 from "iconsax-react-native/dist/cjs/ArrowCircleRight2";
 import ArrowDown2 from "iconsax-react-native/dist/cjs/ArrowDown2";
 import ArrowLeft2 from "iconsax-react-native/dist/cjs/ArrowLeft2";
 import ArrowRight from "iconsax-react-native/dist/cjs/ArrowRight";
@@ -88,6 +89,7 @@ export const ICONS = {
   Add,
   Archive,
   ArrowCircleUp2,
+  ArrowCircleRight2,
   ArrowDown2,
   ArrowLeft2,
   ArrowRight,

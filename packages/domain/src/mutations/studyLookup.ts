@@ -1,3 +1,4 @@
+import { groupBy } from "../groupBy";
 import type { RecordChange, StudyRecordByType } from "../recordChange";
 import type { StudySnapshot } from "../schemas/changes";
 import type { Attendance } from "../schemas/session";
@@ -54,16 +55,8 @@ function findRecords<Item extends LookupRecord>(
 ): Item[] {
   const indexes = indexesByCollection.get(collection) ?? new Map<PropertyKey, RecordIndex>();
   indexesByCollection.set(collection, indexes);
-  let index = indexes.get(field);
-  if (index === undefined) {
-    index = new Map();
-    for (const record of collection) {
-      const group = index.get(record[field]);
-      if (group) group.push(record);
-      else index.set(record[field], [record]);
-    }
-    indexes.set(field, index);
-  }
+  const index: RecordIndex = indexes.get(field) ?? groupBy(collection, (record) => record[field]);
+  indexes.set(field, index);
   return (index.get(value) ?? []) as Item[];
 }
 

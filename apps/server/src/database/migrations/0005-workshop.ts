@@ -119,6 +119,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON recommendations ("studyId", "lastSequence");
     CALL forbid_deletion('recommendations');
 
+    CREATE TABLE pending_assignments (
+      "studyId" uuid NOT NULL,
+      "ownerId" uuid NOT NULL,
+      "recommendationId" uuid NOT NULL
+    );
+    CREATE INDEX ON pending_assignments ("studyId", "ownerId");
+
     CREATE TABLE comments (
       id uuid PRIMARY KEY,
       "studyId" uuid NOT NULL REFERENCES studies,

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Avatar } from "../../components/Avatar";
+import { Column } from "../../components/Column";
+import { Icon } from "../../components/Icon";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import type { SyncState } from "../../domain/StudyView";
+import type { RegisterRow } from "./registerRows";
+
+export type AttendeeLabelProps = {
+  row: RegisterRow;
+  /** Left out for a locked register, which shows only what was recorded at the time. */
+  isEngineer?: boolean;
+  isCurrentUser?: boolean;
+  syncState?: SyncState;
+};
+
+export function AttendeeLabel({
+  row,
+  isEngineer,
+  isCurrentUser,
+  syncState,
+  hasEditIcon,
+}: AttendeeLabelProps & { hasEditIcon?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const isGuest = row.userId === null;
+  const memberKind = t(isEngineer ? "sessions.register.engineer" : "sessions.register.member");
+  const details = [
+    isGuest && t("sessions.register.guest"),
+    row.discipline ?? (!isGuest && memberKind),
+    row.company,
+    isCurrentUser && t("common.you"),
+  ];
+
+  return (
+    <Row gap={12} flex={1}>
+      <Avatar name={row.displayName} tone={row.present ? "brand" : "neutral"} />
+      <Column gap={1} flex={1}>
+        <Row gap={6}>
+          <Text weight="bold">{row.displayName}</Text>
+          {hasEditIcon && <Icon name="Edit2" size={14} color="onSurfaceVariant" />}
+        </Row>
+        {/* One line while editable, so that a change of sync state never moves the next row. */}
+        <Text variant="label" numberOfLines={hasEditIcon ? 1 : undefined}>
+          {syncState && (
+            <Text weight="semibold" color={syncState === "pending" ? "info" : "error"}>
+              {`${t(syncState === "pending" ? "common.pendingSync" : "records.notSynced")} · `}
+            </Text>
+          )}
+          {details.filter(Boolean).join(" · ")}
+        </Text>
+        {row.note !== null && (
+          <Text variant="label" color="onSurface">
+            {row.note}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

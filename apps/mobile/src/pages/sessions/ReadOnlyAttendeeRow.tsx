@@ -1,0 +1,26 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Row } from "../../components/Row";
+import { StatusBadge } from "../../components/StatusBadge";
+import { AttendeeLabel, type AttendeeLabelProps } from "./AttendeeLabel";
+
+export const ReadOnlyAttendeeRow = memo(function ReadOnlyAttendeeRow(
+  labelProps: AttendeeLabelProps,
+): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, present, role } = labelProps.row;
+  return (
+    <Row role="group" aria-label={displayName} style={styles.row}>
+      <AttendeeLabel {...labelProps} />
+      {present && role !== null && (
+        <StatusBadge
+          label={t(`sessions.roles.${role}`)}
+          tone={role === "observer" ? "neutral" : "strong"}
+        />
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingVertical: 8 } });

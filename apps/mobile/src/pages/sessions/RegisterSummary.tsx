@@ -1,0 +1,40 @@
+import type { Session } from "@hazroom/domain/schemas/session";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../components/Card";
+import { Column } from "../../components/Column";
+import { ProgressRing } from "../../components/ProgressRing";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import { formatShortDate } from "../../i18n/formatDate";
+import { RegisterRuleBadges } from "./RegisterRuleBadges";
+import type { Register } from "./useRegister";
+
+type RegisterSummaryProps = { session: Session; register: Register; today: string };
+
+export function RegisterSummary({ session, register, today }: RegisterSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const rowCount = register.rows.length;
+  const presentCount = register.rows.filter(({ present }) => present).length;
+
+  return (
+    <Card>
+      <Row gap={16}>
+        <ProgressRing
+          size={104}
+          progress={presentCount / Math.max(rowCount, 1)}
+          label={`${presentCount}/${rowCount}`}
+          accessibilityLabel={t("sessions.summary.count", { presentCount, rowCount })}
+        />
+        <Column flex={1} gap={8}>
+          <Text variant="titleMedium" isHeading>
+            {session.date === today
+              ? t("sessions.summary.today")
+              : t("sessions.summary.onDate", { date: formatShortDate(session.date) })}
+          </Text>
+          <RegisterRuleBadges attendances={register.attendances} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Session } from "@hazroom/domain/schemas/session";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IconContainer } from "../../components/IconContainer";
+import { ListItem } from "../../components/ListItem";
+import { StatusBadge } from "../../components/StatusBadge";
+import type { SyncState } from "../../domain/StudyView";
+import { formatWeekdayDate } from "../../i18n/formatDate";
+import { SyncStateBadge } from "../records/SyncStateBadge";
+import { formatSessionName, formatSessionTimes } from "./sessionText";
+
+type SessionRowProps = {
+  session: Session;
+  isToday: boolean;
+  isSelected: boolean;
+  syncState: SyncState | undefined;
+  onSelect: (sessionId: string) => void;
+};
+
+const ICON_BY_STATE = { open: "Profile2User", closed: "Lock", canceled: "Forbidden2" } as const;
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  isToday,
+  isSelected,
+  syncState,
+  onSelect,
+}: SessionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { id, state, date } = session;
+  const isOpen = state === "open";
+  return (
+    <ListItem
+      title={formatSessionName(session)}
+      subtitle={formatSessionTimes(session, isToday ? t("common.today") : formatWeekdayDate(date))}
+      leading={<IconContainer icon={ICON_BY_STATE[state]} tone={isOpen ? "strong" : "neutral"} />}
+      trailing={
+        <StatusBadge label={t(`sessions.states.${state}`)} tone={isOpen ? "info" : "neutral"} />
+      }
+      isSelected={isSelected}
+      onPress={() => onSelect(id)}
+    >
+      {syncState && <SyncStateBadge syncState={syncState} />}
+    </ListItem>
+  );
+});
