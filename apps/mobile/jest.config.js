@@ -21,8 +21,9 @@ module.exports = {
   projects: PLATFORMS.map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/../../e2e/native"],
     // Vitest runs the `.test.ts` files, which import no React Native.
-    testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
+    testMatch: ["**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,

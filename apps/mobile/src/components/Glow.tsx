@@ -9,14 +9,28 @@ type GlowProps = {
   x: number;
   y: number;
   radius: number;
+  /** Keeps the gradient circular by measuring in percent of the longer side. */
+  isCircular?: boolean;
 };
 
 /** A radial gradient that fills its parent. */
-export const Glow = memo(function Glow({ color, opacity, x, y, radius }: GlowProps): ReactNode {
+export const Glow = memo(function Glow({
+  color,
+  opacity,
+  x,
+  y,
+  radius,
+  isCircular,
+}: GlowProps): ReactNode {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.layer}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio={isCircular ? "xMaxYMin slice" : "none"}
+      >
         <Defs>
           <RadialGradient id={gradientId} cx={x} cy={y} r={radius} gradientUnits="userSpaceOnUse">
             <Stop offset={0} stopColor={color} stopOpacity={opacity} />

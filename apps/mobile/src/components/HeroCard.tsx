@@ -10,7 +10,7 @@ export function HeroCard({ style, children, ...viewProps }: ViewProps): ReactNod
   const styles = useStyles();
   return (
     <View {...viewProps} style={[styles.card, style]}>
-      <Glow color={colors.brand} opacity={0.53} x={96} y={0} radius={70} />
+      <Glow color={colors.brand} opacity={0.53} x={96} y={0} radius={50} isCircular />
       {children}
     </View>
   );

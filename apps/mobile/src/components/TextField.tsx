@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Platform,
   StyleSheet,
   View,
   type TextInput as NativeTextInput,
@@ -108,7 +109,15 @@ export function TextField({
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.control },
   content: { ...INPUT_TEXT, minWidth: 0 },
-  multiline: { minHeight: 104, maxHeight: 240, paddingTop: 14, paddingBottom: 14, lineHeight: 22 },
+  multiline: {
+    minHeight: 104,
+    maxHeight: 240,
+    paddingTop: 14,
+    paddingBottom: 14,
+    lineHeight: 22,
+    // A native input grows with its text by itself.
+    ...(Platform.OS === "web" && { fieldSizing: "content" }),
+  },
   afterIcon: { paddingLeft: 46 },
   beforeButton: { paddingRight: TOUCH_TARGET + 4 },
   adornment: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },

@@ -1,11 +1,14 @@
 import { countLateDueDates } from "@hazroom/domain/lateness";
 import type { StudySummary } from "@hazroom/domain/schemas/study";
 import { useNavigation } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Row } from "../../components/Row";
-import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useApiClient } from "../../hooks/useApiClient";
 import { useToday } from "../../hooks/useToday";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { getOpenRecommendationsQueryOptions } from "../../services/recommendations";
 import { PANE_GAP } from "../../theme/metrics";
 import { useLayout } from "../../theme/useLayout";
 import { MetricCard } from "./MetricCard";
@@ -16,10 +19,14 @@ export function StudiesOverview({ studies }: { studies: readonly StudySummary[] 
   const navigation = useNavigation();
   const { isCompact, isExpanded } = useLayout();
   const today = useToday();
-  const user = useCurrentUser();
-  const recommendations = undefined as { ownerId: string }[] | undefined;
+  const { workspace, membership } = useWorkspace();
+  const apiClient = useApiClient();
+  const { data: ownRecommendations } = useQuery(
+    getOpenRecommendationsQueryOptions(apiClient, workspace.id, membership.userId),
+  );
 
   const activeStudies = studies.filter((study) => study.status === "active");
+  const activeStudyIds = new Set(activeStudies.map(({ id }) => id));
   const studyInSession = activeStudies.find((study) => study.openSession !== null);
   const questionCount = activeStudies.reduce((sum, study) => sum + study.openQuestionCount, 0);
   const lateCount = countLateDueDates(
@@ -52,7 +59,7 @@ export function StudiesOverview({ studies }: { studies: readonly StudySummary[] 
         />
         <MetricCard
           name="mine"
-          count={recommendations?.filter(({ ownerId }) => ownerId === user.id).length}
+          count={ownRecommendations?.filter(({ studyId }) => activeStudyIds.has(studyId)).length}
           icon="TaskSquare"
           tone="brand"
           onPress={() => navigation.navigate("WorkspaceRecommendations", { filter: "mine" })}

@@ -5,9 +5,9 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSelectField } from "../../components/form/fields";
 import { FormSheet } from "../../components/form/FormSheet";
-import { useEnqueueMutation } from "../../hooks/useEnqueueMutation";
 import { useMembers } from "../../hooks/useMembers";
 import { usePrincipal } from "../../hooks/usePrincipal";
+import { useSubmitEdit } from "../records/useSubmitEdit";
 import { StudyFields } from "./StudyFields";
 import { createStudyFormSchema, formatStudyForm, parseStudyForm } from "./studyForm";
 
@@ -17,7 +17,7 @@ export function EditStudySheet({ snapshot, onClose }: EditStudySheetProps): Reac
   const { t } = useTranslation();
   // The study as the form first showed it, which is what the update's `expectedValues` must hold.
   const [study] = useState(snapshot.study);
-  const enqueueMutation = useEnqueueMutation(study.id);
+  const submitEdit = useSubmitEdit(study.id);
   const principal = usePrincipal(snapshot);
   const { members } = useMembers();
 
@@ -31,7 +31,7 @@ export function EditStudySheet({ snapshot, onClose }: EditStudySheetProps): Reac
     // A node that came through the API may hold a line break, which parsing would split.
     const nodes = values.nodes === initialValues.nodes ? study.nodes : details.nodes;
     const data = createUpdateData(study, { ...details, nodes, chairId: values.chairId });
-    if (data) await enqueueMutation({ type: "study.update", data });
+    if (data) await submitEdit({ type: "study.update", data });
   }
 
   return (
