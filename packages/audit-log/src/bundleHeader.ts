@@ -1,6 +1,6 @@
 import { BUNDLE_ENTRY_NAMES, BUNDLE_VERSION, type BundleEntry } from "./bundleFormat";
 import { readTextEntry } from "./bundleReader";
-import { type Checkpoint, getLogOrigin, tryOpenCheckpoint } from "./checkpoint";
+import { getLogOrigin, type SignedCheckpoint, tryOpenCheckpoint } from "./checkpoint";
 import type { AuditCrypto } from "./crypto";
 import { AuditLogError } from "./errors";
 import { isJsonObject, parseJson } from "./eventText";
@@ -10,7 +10,7 @@ import { parseVerifierKey, type VerifierKey } from "./keys";
 /** What a bundle's manifest and checkpoint state, once the checkpoint's signature is verified. */
 export type BundleHeader = {
   studyId: string;
-  checkpoint: Checkpoint & { verifierKey: VerifierKey };
+  checkpoint: SignedCheckpoint;
   /** The trusted keys, then the manifest's. */
   knownKeys: VerifierKey[];
   eventsEntry: BundleEntry;

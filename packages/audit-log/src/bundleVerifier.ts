@@ -1,7 +1,12 @@
 import { BUNDLE_ENTRY_NAMES, type BundleEntry } from "./bundleFormat";
 import { type BundleHeader, readBundleHeader } from "./bundleHeader";
 import { hashEntry, readLines } from "./bundleReader";
-import { type Checkpoint, parseCheckpoint, tryOpenCheckpoint } from "./checkpoint";
+import {
+  type Checkpoint,
+  parseCheckpoint,
+  type SignedCheckpoint,
+  tryOpenCheckpoint,
+} from "./checkpoint";
 import type { AuditCrypto } from "./crypto";
 import { AuditLogError } from "./errors";
 import type { AuditEvent } from "./event";
@@ -25,7 +30,7 @@ export type BundleOptions = {
 export type BundleContents = {
   studyId: string;
   studyTitle: string | null;
-  checkpoint: Checkpoint & { verifierKey: VerifierKey };
+  checkpoint: SignedCheckpoint;
   eventCount: number;
   lastEventAt: string | null;
   fileCount: number;

@@ -13,6 +13,9 @@ const FINGERPRINT_BYTE_COUNT = 8;
 /** The body of a C2SP tlog-checkpoint. */
 export type Checkpoint = TreeHead & { origin: string };
 
+/** A checkpoint with the key whose signature on it was verified. */
+export type SignedCheckpoint = Checkpoint & { verifierKey: VerifierKey };
+
 export function getLogOrigin(logKind: "study" | "workspace", id: string): string {
   return `hazroom/${logKind}/${id}`;
 }
@@ -43,7 +46,7 @@ export function openCheckpoint(
   expectedOrigin: string,
   verifierKeys: readonly VerifierKey[],
   crypto: AuditCrypto,
-): Checkpoint & { verifierKey: VerifierKey } {
+): SignedCheckpoint {
   const note = parseNote(signedNote);
   const checkpoint = parseCheckpointText(note.text);
   if (checkpoint.origin !== expectedOrigin) {
@@ -56,7 +59,7 @@ export function openCheckpoint(
 /** As `openCheckpoint`, but returns the error. */
 export function tryOpenCheckpoint(
   ...parameters: Parameters<typeof openCheckpoint>
-): ReturnType<typeof openCheckpoint> | AuditLogError {
+): SignedCheckpoint | AuditLogError {
   try {
     return openCheckpoint(...parameters);
   } catch (error) {
