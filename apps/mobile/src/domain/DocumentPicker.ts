@@ -3,6 +3,7 @@ import type { UploadRequest, UploadResponse } from "./PhotoUploader";
 export type PickedDocument = {
   name: string;
   byteCount: number;
+  readBytes: (offset: number, byteCount: number) => Promise<Uint8Array>;
   /** Behaves like `PhotoUploader.uploadFile`, and may be called more than once. */
   upload: (request: Omit<UploadRequest, "filePath">) => Promise<UploadResponse>;
 };

@@ -15,6 +15,15 @@ export function createNativeDocumentPicker(): DocumentPicker {
       return {
         name: asset.name,
         byteCount: file.size,
+        readBytes(offset, byteCount) {
+          const handle = file.open();
+          try {
+            handle.offset = offset;
+            return Promise.resolve(handle.readBytes(byteCount));
+          } finally {
+            handle.close();
+          }
+        },
         upload: (request) => uploadNativeFile(file, "application/octet-stream", request),
       };
     },

@@ -16,6 +16,8 @@ export function createWebDocumentPicker(): DocumentPicker {
       return {
         name: file.name,
         byteCount: file.size,
+        readBytes: async (offset, byteCount) =>
+          new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
         async upload(request) {
           bytes ??= await file.arrayBuffer();
           return uploadWebFile(new File([bytes], file.name), request);
