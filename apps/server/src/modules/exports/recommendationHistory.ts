@@ -16,7 +16,6 @@ const HISTORY_FIELDS: Record<string, (recommendation: Recommendation) => string 
   status: ({ status }) => STATUS_LABELS[status],
   outcome: (recommendation) => recommendation.outcome && formatOutcome(recommendation),
   "closing note": ({ closedNote }) => closedNote && `“${closedNote}”`,
-  "LOPA referral": ({ isLopaReferral }) => (isLopaReferral ? "Referred" : null),
   "LOPA reference": ({ lopaReference }) => lopaReference,
   evidence: ({ photoIds }) => (photoIds.length > 0 ? formatCount(photoIds.length, "photo") : null),
 };
@@ -27,11 +26,16 @@ function describeUpdate({ actorName, record, previousValues, reason }: Payload):
   const changes = Object.entries(HISTORY_FIELDS).flatMap(([fieldName, formatValue]) => {
     const [before, after] = [formatValue(previous), formatValue(current)];
     if (before === after) return [];
+    // The report prints the closing note above the history; a later change quotes this one.
+    if (before === null && fieldName === "closing note") return "added the closing note";
     if (before === null) return `set the ${fieldName} to ${after}`;
     return after === null
       ? `cleared the ${fieldName} (was ${before})`
       : `changed the ${fieldName} from ${before} to ${after}`;
   });
+  if (previous.isLopaReferral !== current.isLopaReferral) {
+    changes.unshift(current.isLopaReferral ? "referred it to LOPA" : "withdrew the LOPA referral");
+  }
   return `${actorName} ${changes.join("; ") || "updated it"}${reason ? `. Reason: ${reason}` : ""}`;
 }
 

@@ -1,12 +1,15 @@
 import { createSpacer, sumHeights, type Slice } from "./slices";
 import { TextLayout } from "./TextLayout";
-import { COLORS, CONTENT_WIDTH, PAGE, STYLES, type TextStyle } from "./theme";
+import {
+  COLORS,
+  CONTENT_HEIGHT,
+  CONTENT_WIDTH,
+  MAX_UNSPLIT_HEIGHT,
+  STYLES,
+  type TextStyle,
+} from "./theme";
 
 export type Page = { slices: Slice[]; sectionTitles: string[] };
-
-const CONTENT_HEIGHT = PAGE.bottom - PAGE.top;
-/** A block up to this height moves to the next page whole; a taller one is split between lines. */
-const MAX_UNSPLIT_HEIGHT = CONTENT_HEIGHT / 2;
 
 /** Distributes slices over pages. Nothing is painted until the page count is known. */
 export class Paginator {

@@ -1,6 +1,9 @@
 /** Sizes are in PDF points. The page is A4. */
 export const PAGE = { width: 595.28, height: 841.89, margin: 46, top: 72, bottom: 784 } as const;
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
+export const CONTENT_HEIGHT = PAGE.bottom - PAGE.top;
+/** A block up to this height moves to the next page whole; a taller one is split between lines. */
+export const MAX_UNSPLIT_HEIGHT = CONTENT_HEIGHT / 2;
 
 /** The app's light palette, under the app's token names. */
 export const COLORS = {

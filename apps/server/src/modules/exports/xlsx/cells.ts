@@ -66,7 +66,10 @@ export function createSheet<Row>(
     columns: columns.map(([, width]) => ({ width })),
     stickyRowsCount: 1,
     stickyColumnsCount: 1,
-    autoFilter: true,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: rows.length + 1, column: columns.length },
+    },
     orientation: "landscape",
   };
 }
