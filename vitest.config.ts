@@ -1,6 +1,7 @@
 import { defineConfig } from "vitest/config";
 
 const REFERENCE_TESTS = "**/*.reference.test.ts";
+const BUNDLE_TESTS = "**/*.bundle.test.ts";
 
 export default defineConfig({
   test: {
@@ -12,9 +13,10 @@ export default defineConfig({
         test: {
           name: "node",
           include: ["**/*.test.ts"],
-          exclude: ["**/node_modules/**", REFERENCE_TESTS],
+          exclude: ["**/node_modules/**", REFERENCE_TESTS, BUNDLE_TESTS],
         },
       },
+      { extends: true, test: { name: "bundles", include: [BUNDLE_TESTS] } },
       { extends: true, test: { name: "reference", include: [REFERENCE_TESTS] } },
     ],
   },
