@@ -3,5 +3,7 @@ module.exports = {
   env: {
     // Bundles only the react-native-paper components that are imported.
     production: { plugins: ["react-native-paper/babel"] },
+    // Jest runs modules as CommonJS, where `import()` is not available.
+    test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
   },
 };

@@ -10,6 +10,7 @@ const UNCOMPILED_PACKAGES = [
   "@scure",
   "@sentry",
   "canonicalize",
+  "exifreader",
   "immer",
   "react-redux",
   "standard-navigation",

@@ -58,7 +58,11 @@ export function DetailPane({
         <Column style={{ padding, paddingBottom: 8 }}>{header}</Column>
       )}
       {isScrollable ? (
-        <ScrollArea scrollKey={scrollKey} contentStyle={contentStyle}>
+        <ScrollArea
+          hasOverflowEdge={isPinned && Boolean(footer)}
+          scrollKey={scrollKey}
+          contentStyle={contentStyle}
+        >
           {!isPinned && header}
           {children}
           {!isPinned && footer}
@@ -78,6 +82,6 @@ const styles = StyleSheet.create({
   flush: { paddingBottom: 0 },
   stackedFooter: { gap: 10 },
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 12 },
-  note: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  note: { flexGrow: 99, flexShrink: 1, flexBasis: 260 },
   actions: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { useOverflowEdge } from "./useOverflowEdge";
 
 type DialogScrollViewProps = { children: ReactNode; contentStyle: StyleProp<ViewStyle> };
 
@@ -18,6 +19,7 @@ const FOCUSED_INPUT_OFFSET = 36;
 export function DialogScrollView({ children, contentStyle }: DialogScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const { measurementProps, edgeStyle } = useOverflowEdge();
 
   useEffect(() => {
     const subscription = Keyboard.addListener("keyboardDidShow", () => {
@@ -35,7 +37,8 @@ export function DialogScrollView({ children, contentStyle }: DialogScrollViewPro
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      style={styles.scrollView}
+      {...measurementProps}
+      style={[styles.scrollView, edgeStyle]}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
         {children}

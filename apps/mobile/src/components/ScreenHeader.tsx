@@ -18,6 +18,7 @@ type ScreenHeaderProps = {
 
 /** The header does not scroll, so unbounded text would leave no room for the content. */
 const MAX_FONT_SCALE = 1.3;
+const MIN_WIDTH_FOR_LARGE_TITLE = 350;
 
 export function ScreenHeader({
   title,
@@ -28,7 +29,8 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, width } = useLayout();
+  const compactVariant = width < MIN_WIDTH_FOR_LARGE_TITLE ? "titleMedium" : "titleLarge";
   const backOverrideRef = use(BackOverrideContext);
 
   return (
@@ -44,7 +46,7 @@ export function ScreenHeader({
       <Column gap={0} flex={1}>
         <Row gap={12}>
           <Text
-            variant={isCompact && onBack ? "titleLarge" : "headline"}
+            variant={isCompact && onBack ? compactVariant : "headline"}
             isHeading
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { PANE_GAP } from "../theme/metrics";
 import { useBottomInset } from "./useBottomInset";
+import { useOverflowEdge } from "./useOverflowEdge";
 
 type ScrollAreaProps = {
   children: ReactNode;
@@ -12,6 +13,7 @@ type ScrollAreaProps = {
   maxWidth?: number;
   /** A change scrolls back to the top without remounting the content. */
   scrollKey?: string;
+  hasOverflowEdge?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 };
 
@@ -24,9 +26,11 @@ export function ScrollArea({
   isCentered,
   maxWidth,
   scrollKey,
+  hasOverflowEdge,
   contentStyle,
 }: ScrollAreaProps): ReactNode {
   const paddingBottom = useBottomInset();
+  const { measurementProps, edgeStyle } = useOverflowEdge();
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
 
   useEffect(() => {
@@ -39,7 +43,8 @@ export function ScrollArea({
       tabIndex={0}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
+      {...(hasOverflowEdge && measurementProps)}
+      style={[styles.scrollView, hasOverflowEdge && edgeStyle]}
       contentContainerStyle={styles.container}
     >
       <View

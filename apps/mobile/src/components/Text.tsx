@@ -64,14 +64,14 @@ function getDefaultColor(variant: TextVariant | undefined): ColorName {
   return variant === "label" || variant === "caption" ? "onSurfaceVariant" : "onSurface";
 }
 
-const EQUIPMENT_TAG = /\b([A-Z]{1,5}-\d{1,5}[A-Z]{0,2})\b/g;
+const EQUIPMENT_TAG = /\b((?:\d{1,2}[″"]-)?(?:[A-Z]{1,5}-){1,2}\d{1,5}[A-Z]{0,2})\b/g;
 const WORD_JOINER = "\u2060";
 
-/** Keeps a tag such as P-101B on one line. A browser uses CSS, so find and copy are unaffected. */
+/** Keeps a tag such as P-101B or 4″-HC-1012 on one line.  */
 function preventTagBreaks(text: string): ReactNode {
   if (!text.includes("-")) return text;
   if (Platform.OS !== "web") {
-    return text.replace(EQUIPMENT_TAG, (tag) => tag.replace("-", `-${WORD_JOINER}`));
+    return text.replace(EQUIPMENT_TAG, (tag) => tag.replaceAll("-", `-${WORD_JOINER}`));
   }
   return text.split(EQUIPMENT_TAG).map((part, index) =>
     index % 2 === 0 ? (

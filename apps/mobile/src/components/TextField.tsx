@@ -82,8 +82,9 @@ export function TextField({
           contentStyle={[
             styles.content,
             isMultiline && styles.multiline,
-            icon && styles.afterIcon,
-            isPassword && styles.beforeButton,
+            // Inline, because Paper sets its padding inline, which in a browser beats a class.
+            icon && { paddingLeft: 46 },
+            isPassword && { paddingRight: TOUCH_TARGET + 4 },
           ]}
         />
         {icon && (
@@ -118,8 +119,6 @@ const styles = StyleSheet.create({
     // A native input grows with its text by itself.
     ...(Platform.OS === "web" && { fieldSizing: "content" }),
   },
-  afterIcon: { paddingLeft: 46 },
-  beforeButton: { paddingRight: TOUCH_TARGET + 4 },
   adornment: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
   icon: { left: 16, pointerEvents: "none" },
   button: { right: 4 },

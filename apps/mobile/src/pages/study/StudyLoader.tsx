@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
 import type { StudyView } from "../../domain/StudyView";
+import { useStudies } from "../../hooks/useStudies";
 import { useStudy } from "../../hooks/useStudy";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { selectWorkspace } from "../../redux/authSlice";
@@ -15,6 +16,7 @@ export function StudyLoader({ studyId, children }: StudyLoaderProps): ReactNode 
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { workspace } = useWorkspace();
+  const { data: studies } = useStudies(workspace.id);
   const query = useStudy(studyId);
   const studyWorkspaceId = query.data?.study.workspaceId ?? workspace.id;
 
@@ -25,7 +27,10 @@ export function StudyLoader({ studyId, children }: StudyLoaderProps): ReactNode 
 
   if (query.data && studyWorkspaceId === workspace.id) return children(query.data);
   return (
-    <Screen title={t("study.title")} isScrollable>
+    <Screen
+      title={studies?.find(({ id }) => id === studyId)?.title ?? t("study.title")}
+      isScrollable
+    >
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );
