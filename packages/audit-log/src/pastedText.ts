@@ -12,7 +12,7 @@ const PASTED_KEY = /([^\s+,"']{1,200})\+\s*([0-9a-f]{8})\s*\+((?:\s*[A-Za-z0-9+/
 
 /** The origin, the tree size and the root hash, then the key name and an Ed25519 signature. */
 const PASTED_CHECKPOINT =
-  /(hazroom\/\S{1,200})\s+(\d+)\s+(\S{44})\s+[—–-]+\s+(\S+)\s((?:\s*[A-Za-z0-9+/=]){92})/g;
+  /(hazroom\/\S{1,200})\s+(\d+)\s((?:\s*[A-Za-z0-9+/=]){44})\s+[—–-]+\s+(\S+)\s((?:\s*[A-Za-z0-9+/=]){92})/g;
 
 function removeWhitespace(text: string | undefined): string {
   return (text ?? "").replace(/\s/g, "");
@@ -42,7 +42,7 @@ export function parsePastedCheckpoint(text: string): string {
   const signedNotes = new Set(
     findMatches(text, PASTED_CHECKPOINT).map(
       ([, origin, treeSize, rootHash, keyName, signature]) =>
-        `${origin}\n${treeSize}\n${rootHash}\n\n— ${keyName} ${removeWhitespace(signature)}\n`,
+        `${origin}\n${treeSize}\n${removeWhitespace(rootHash)}\n\n— ${keyName} ${removeWhitespace(signature)}\n`,
     ),
   );
   const [signedNote] = signedNotes;

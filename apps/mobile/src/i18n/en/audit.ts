@@ -24,7 +24,6 @@ export const audit = {
     applyDates: "Show these dates",
     noMatches: "No events match",
     noMatchesHint: "Try other words, or remove a filter.",
-    clearFilters: "Clear filters",
     cachedOnly: "Only the recent events saved on this device are shown and searched.",
   },
   kinds: {
@@ -64,6 +63,8 @@ export const audit = {
     newerEvents_one: "1 event has been added since.",
     newerEvents_other: "{{count, number}} events have been added since.",
     checkedAt: "Checked {{time}}.",
+    unconfirmed: "Signing key not confirmed",
+    unconfirmedHint: "The record is intact. Confirm the server’s new key, then verify again.",
     failed: "Check failed",
     failedAt: "Check failed at event #{{sequence}}",
     failedHint: "Tell your workspace admin, and keep any earlier reports and bundles.",

@@ -8,8 +8,8 @@ import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
 import { SectionLabel } from "../../components/SectionLabel";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
-import { useEventPages } from "./events/eventQueries";
 import { EventRow } from "./events/EventRow";
+import { useRecordEvents } from "./events/useRecordEvents";
 import { useStudyEventContext } from "./events/useStudyEventContext";
 import { useToggledIds } from "./events/useToggledIds";
 
@@ -19,8 +19,6 @@ type RecordHistoryProps = {
   /** 0 for a record that has not synced, which has no events yet. */
   lastSequence: number;
 };
-
-const PAGE_SIZE = 10;
 
 /** The events of one record, newest first. A session's include those of its register. */
 export const RecordHistory = memo(function RecordHistory({
@@ -32,12 +30,12 @@ export const RecordHistory = memo(function RecordHistory({
   const { log, findLabel } = useStudyEventContext(studyId);
   const context = useMemo(() => ({ log, findLabel }), [log, findLabel]);
   const [expandedIds, toggleEvent] = useToggledIds();
-  const isSynced = lastSequence > 0;
-  const query = useEventPages(log, { targetId, includeRegister: true, limit: PAGE_SIZE }, isSynced);
+  const query = useRecordEvents(studyId, targetId, lastSequence);
   const { data: events, error } = query;
 
   function renderStatus(): ReactNode {
-    if (!isSynced) return <Hint icon="CloudChange" message={t("audit.history.unsynced")} />;
+    if (lastSequence === 0)
+      return <Hint icon="CloudChange" message={t("audit.history.unsynced")} />;
     if (isConnectionError(error)) {
       const message = t(events ? "audit.history.outdated" : "audit.history.offline");
       return <Hint icon="CloudCross" message={message} />;

@@ -16,7 +16,7 @@ const APPEARANCE_BY_STATE = {
   failed: { icon: "ShieldCross", color: "error" },
   key_unknown: { icon: "Key", color: "onSurfaceVariant" },
   checking: { icon: "ShieldSearch", color: "onSurfaceVariant" },
-  unavailable: { icon: "Shield", color: "onSurfaceVariant" },
+  unavailable: { icon: "ShieldSearch", color: "onSurfaceVariant" },
 } as const;
 
 export function EventCheck({ log, event }: { log: LogReference; event: AuditEvent }): ReactNode {

@@ -1,5 +1,6 @@
 import { formatFingerprint } from "@hazroom/audit-log/bytes";
 import type { AuditEvent } from "@hazroom/audit-log/event";
+import moment from "moment";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -26,24 +27,32 @@ const FINGERPRINT_BYTE_COUNT = 6;
 const WRITE_ONCE_FIELD =
   /(ByName|At|Reason|^displayedDrawingId|^originalDueDate|^sha256|Sequence)$/;
 
+/** Lists the reason, unless the record holds it too, and an actor that is not a person. */
+function listCircumstances({ payload: { actorType, reason, record } }: AuditEvent): FieldValue[] {
+  const values: FieldValue[] = [];
+  if (reason && !Object.values(record).includes(reason)) {
+    values.push({ label: i18n.t("common.reason"), value: reason, isWide: true });
+  }
+  if (actorType !== "user") {
+    const value = i18n.t(`audit.events.actorTypes.${actorType}`);
+    values.push({ label: i18n.t("audit.events.actorType"), value });
+  }
+  return values;
+}
+
+function createTimeValue(name: "deviceTime" | "recorded", timestamp: string): FieldValue {
+  const zone = moment(timestamp).format("[UTC]Z").replace("+00:00", "");
+  return { label: i18n.t(`audit.events.${name}`, { zone }), value: formatExactTime(timestamp) };
+}
+
 function listEnvelopeValues(event: AuditEvent): FieldValue[] {
-  const { actorType, reason, record } = event.payload;
+  const values = [createTimeValue("recorded", event.at)];
   const deviceTime = findDeviceTime(event);
+  if (deviceTime) values.unshift(createTimeValue("deviceTime", deviceTime));
   const leafHash = computeLeafHash(event);
-  const values = [
-    ["common.reason", Object.values(record).includes(reason) ? null : reason],
-    [
-      "audit.events.actorType",
-      actorType !== "user" && i18n.t(`audit.events.actorTypes.${actorType}`),
-    ],
-    ["audit.events.deviceTime", deviceTime && formatExactTime(deviceTime)],
-    ["audit.events.recorded", formatExactTime(event.at)],
-    [
-      "audit.events.fingerprint",
-      leafHash && formatFingerprint(leafHash.subarray(0, FINGERPRINT_BYTE_COUNT)),
-    ],
-  ] as const;
-  return values.flatMap(([key, value]) => (value ? { label: i18n.t(key), value } : []));
+  if (!leafHash) return values;
+  const fingerprint = formatFingerprint(leafHash.subarray(0, FINGERPRINT_BYTE_COUNT));
+  return [...values, { label: i18n.t("audit.events.fingerprint"), value: fingerprint }];
 }
 
 export function EventDetails({
@@ -59,6 +68,7 @@ export function EventDetails({
   const envelopeValues = useMemo(() => listEnvelopeValues(event), [event]);
   const fields = Object.keys(previousValues ?? {}).filter((field) => !WRITE_ONCE_FIELD.test(field));
   const changes = listFieldChanges(fields, previousValues ?? {}, record, findLabel);
+  const values = [...listFieldValues(record, findLabel, fields), ...listCircumstances(event)];
   const link = findRecordLink?.(event);
 
   return (
@@ -73,9 +83,13 @@ export function EventDetails({
           <Divider />
         </>
       )}
-      <ValueGrid values={[...listFieldValues(record, findLabel, fields), ...envelopeValues]}>
-        {log && <EventCheck log={log} event={event} />}
-      </ValueGrid>
+      {values.length > 0 && (
+        <>
+          <ValueGrid values={values} />
+          <Divider />
+        </>
+      )}
+      <ValueGrid values={envelopeValues}>{log && <EventCheck log={log} event={event} />}</ValueGrid>
       {link && (
         <Button
           label={t("audit.events.open", { label: link.label })}

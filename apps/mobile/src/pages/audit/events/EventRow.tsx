@@ -43,26 +43,25 @@ export const EventRow = memo(function EventRow({
 }: EventRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const { action, at, targetId, workspaceId } = event;
   const { findLabel, isPhotoVisible } = context;
   const isTimeline = variant === "timeline";
-  const hasTimeColumn = isTimeline && !isCompact;
+  const hasTimeColumn = isTimeline && !isCompact && !hasLargeText;
   const iconOffset = hasTimeColumn ? TIME_WIDTH + GAP : 0;
   const sequenceLabel = `#${event.sequence}`;
   const idleTone = action === "discrepancy.reported" ? "error" : "neutral";
 
-  const recordSummary = isTimeline ? summarizeRecord(event, findLabel).join(SEPARATOR) : "";
+  const summary = [
+    ...(isTimeline ? summarizeRecord(event, findLabel) : []),
+    ...summarizeChange(event, findLabel),
+  ].join(SEPARATOR);
   const deviceTime = findDeviceTime(event);
   const bothTimes =
     deviceTime &&
     t("audit.events.bothTimes", { occurredAt: formatDateTime(deviceTime), at: formatDateTime(at) });
   const time = bothTimes ?? (isTimeline ? formatTime(at) : formatDateTime(at));
-  const lines = [
-    recordSummary,
-    summarizeChange(event, findLabel).join(SEPARATOR),
-    hasTimeColumn ? bothTimes : time + SEPARATOR + sequenceLabel,
-  ];
+  const lines = [summary, hasTimeColumn ? bothTimes : time + SEPARATOR + sequenceLabel];
 
   return (
     <View>
@@ -97,7 +96,7 @@ export const EventRow = memo(function EventRow({
             <AuthenticatedImage
               key={targetId}
               source={{ kind: "thumbnail", workspaceId, imageId: targetId }}
-              accessibilityLabel={recordSummary}
+              accessibilityLabel={summary}
               contentFit="cover"
               isSmall
               style={styles.thumbnail}
@@ -108,7 +107,9 @@ export const EventRow = memo(function EventRow({
         </Row>
       </ScalePressable>
       {isExpanded && (
-        <View style={[styles.details, !isCompact && { marginLeft: iconOffset + ICON_SIZE + GAP }]}>
+        <View
+          style={[styles.details, hasTimeColumn && { marginLeft: iconOffset + ICON_SIZE + GAP }]}
+        >
           <EventDetails event={event} context={context} />
         </View>
       )}

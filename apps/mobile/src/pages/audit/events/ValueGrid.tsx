@@ -1,36 +1,38 @@
-import { Children, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { LabeledValue } from "../../../components/LabeledValue";
-import { useLayout } from "../../../theme/useLayout";
 import type { FieldValue } from "./recordFields";
 
-type ValueGridProps = { values: readonly FieldValue[]; columnCount?: number; children?: ReactNode };
+type ValueGridProps = {
+  values: readonly FieldValue[];
+  /** The last cell. */
+  children?: ReactNode;
+};
 
-/** A longer value takes a whole row. */
-const MAX_CELL_TEXT_LENGTH = 38;
+const MIN_CELL_WIDTH = 140;
+const MAX_COLUMN_COUNT = 3;
 
-export function ValueGrid({ values, columnCount, children }: ValueGridProps): ReactNode {
-  const { isCompact } = useLayout();
-  const cellStyle = { width: `${100 / (columnCount ?? (isCompact ? 2 : 3))}%` } as const;
-  const longValues = values.filter(({ value }) => value.length > MAX_CELL_TEXT_LENGTH);
-  const shortValues = values.filter((value) => !longValues.includes(value));
+/** Lays values out in as many columns as fit. It measures itself, since it also sits in panels. */
+export function ValueGrid({ values, children }: ValueGridProps): ReactNode {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const fittingColumnCount = Math.floor(width / (MIN_CELL_WIDTH * fontScale));
+  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
+  const columnStyle = { width: `${100 / columnCount}%` } as const;
 
   return (
-    <View style={styles.grid}>
-      {[...longValues, ...shortValues].map((value, index) => (
-        <View key={value.label} style={[styles.cell, index >= longValues.length && cellStyle]}>
-          <LabeledValue {...value} />
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {values.map(({ label, value, isWide }) => (
+        <View key={label} style={[styles.cell, !isWide && columnStyle]}>
+          <LabeledValue label={label} value={value} />
         </View>
       ))}
-      {Children.map(
-        children,
-        (child) => child && <View style={[styles.cell, cellStyle]}>{child}</View>,
-      )}
+      {Boolean(children) && <View style={[styles.cell, columnStyle]}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12, marginRight: -10 },
-  cell: { width: "100%", paddingRight: 10 },
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12 },
+  cell: { width: "100%", paddingRight: 8 },
 });

@@ -36,7 +36,21 @@ function findRecommendationVariant(record: RecordFields, previous: RecordFields)
   if ("text" in previous) return "reworded";
   if ("ownerName" in previous) return "assigned";
   if ("dueDate" in previous) return "dated";
-  return previous.isLopaReferral === false ? "referred" : null;
+  if (previous.isLopaReferral === false) return "referred";
+  if ("isLopaReferral" in previous || "lopaReference" in previous) return "referralChanged";
+  if ("outcome" in previous || "closedNote" in previous) return "outcomeChanged";
+  return "photoIds" in previous ? "evidenceChanged" : null;
+}
+
+function findAttendanceVariant(
+  record: RecordFields,
+  previous: RecordFields | null,
+): Variant | null {
+  if (previous && !("present" in previous)) {
+    if ("role" in previous) return "roleChanged";
+    if (["company", "discipline", "note"].some((field) => field in previous)) return null;
+  }
+  return record.present ? "markedPresent" : "markedAbsent";
 }
 
 function findMembershipVariant({ actorId, payload }: AuditEvent): Variant | null {
@@ -53,9 +67,7 @@ function findVariant(event: AuditEvent): Variant | null {
   const { recordType, record, previousValues: previous } = event.payload;
   switch (recordType) {
     case "attendance":
-      if (!previous || "present" in previous)
-        return record.present ? "markedPresent" : "markedAbsent";
-      return "role" in previous ? "roleChanged" : null;
+      return findAttendanceVariant(record, previous);
     case "recommendation":
       return previous && findRecommendationVariant(record, previous);
     case "membership":
@@ -85,7 +97,7 @@ export function describeAction(event: AuditEvent, findLabel: LabelLookup): strin
 /** Returns what changed and why, without naming the record. */
 export function summarizeChange({ payload }: AuditEvent, findLabel: LabelLookup): string[] {
   const { recordType, record, previousValues, reason } = payload;
-  const previous = (recordType === "recommendation" && previousValues) || {};
+  const previous = (recordType === "recommendation" ? previousValues : null) ?? {};
   const parts = TRANSITION_FIELDS.filter((field) => field in previous).map((field) => {
     const before = formatFieldValue(field, previous[field], findLabel);
     const after = formatFieldValue(field, record[field], findLabel);

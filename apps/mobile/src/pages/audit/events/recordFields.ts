@@ -11,12 +11,14 @@ export type LabelLookup = (id: string) => string | null;
 
 type FieldName = keyof typeof auditEvents.fields;
 
-export type FieldValue = { label: string; value: string };
+export type FieldValue = { label: string; value: string; isWide?: boolean };
 export type FieldChange = { label: string; before: string; after: string };
 
 const FIELD_NAMES = Object.keys(auditEvents.fields) as FieldName[];
 const ENUM_FIELD =
   /^(state|status|kind|role|outcome|captureSource|format|plan|subscriptionStatus)$/;
+const WIDE_FIELD =
+  /^(text|statement|answer|basis|scope|caption|closedNote|nodes|sha256|checkpoint)$|Reason$/;
 
 export function hasKey<Target extends object>(
   target: Target,
@@ -25,9 +27,9 @@ export function hasKey<Target extends object>(
   return Object.hasOwn(target, key);
 }
 
-/** "11 Mar 2027, 10:42:18 UTC+01:00" */
+/** "11 Mar 2027, 10:42:18", in the device's zone. */
 export function formatExactTime(timestamp: string): string {
-  return moment(timestamp).format("D MMM YYYY, HH:mm:ss [UTC]Z").replace("+00:00", "");
+  return moment(timestamp).format("D MMM YYYY, HH:mm:ss");
 }
 
 export function formatFieldValue(field: string, value: unknown, findLabel: LabelLookup): string {
@@ -68,10 +70,13 @@ export function listFieldValues(
     record[field] != null &&
     !omittedFields.includes(field) &&
     !(field === "userId" && "displayName" in record);
-  return FIELD_NAMES.filter(isShown).map((field) => ({
-    label: getFieldLabel(field),
-    value: formatFieldValue(field, record[field], findLabel),
-  }));
+  return FIELD_NAMES.filter(isShown)
+    .map((field) => ({
+      label: getFieldLabel(field),
+      value: formatFieldValue(field, record[field], findLabel),
+      isWide: WIDE_FIELD.test(field),
+    }))
+    .sort((first, second) => Number(second.isWide) - Number(first.isWide));
 }
 
 export function listFieldChanges(

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { Hint } from "../../../components/Hint";
+import { LoadingState } from "../../../components/LoadingState";
 import { QueryState } from "../../../components/QueryState";
 import { RecordList } from "../../../components/RecordList";
 import { SectionLabel } from "../../../components/SectionLabel";
@@ -11,8 +12,8 @@ import { StatusBadge } from "../../../components/StatusBadge";
 import { Text } from "../../../components/Text";
 import { showErrorToast, showToast } from "../../../components/toast";
 import type { RetainedCopy } from "../../../domain/integrity";
+import { useCachedStudy } from "../../../hooks/useCachedStudy";
 import { useAcknowledgeRetainedCopy, useRetainedSnapshot } from "../../../hooks/useIntegrity";
-import { useStudyViews } from "../../../hooks/useStudyViews";
 import { formatDateTimeInSentence } from "../../../i18n/formatDate";
 import { createLabelLookup } from "../events/recordLookup";
 import { CopyDifferenceCard } from "./CopyDifferenceCard";
@@ -25,7 +26,7 @@ export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): 
   const acknowledgeCopy = useAcknowledgeRetainedCopy();
   const snapshotQuery = useRetainedSnapshot(copy.id);
   const snapshot = snapshotQuery.data ?? undefined;
-  const [current] = useStudyViews(copy.kind === "vanished" ? [] : [copy.studyId]);
+  const { data: current, isPending } = useCachedStudy(copy.studyId);
   const differences = useMemo(
     () => (snapshot ? listCopyDifferences(snapshot, current) : []),
     [snapshot, current],
@@ -66,34 +67,38 @@ export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): 
       }
     >
       <QueryState query={snapshotQuery} isPlain>
-        {() => (
-          <RecordList
-            label={t("audit.copy.listLabel")}
-            items={differences}
-            getKey={({ record }) => record.id}
-            renderItem={(difference) => (
-              <CopyDifferenceCard difference={difference} findLabel={findLabel} />
-            )}
-            isNested
-            header={
-              <>
-                <Text>{t("audit.discrepancy.explanation")}</Text>
-                <StatusBadge
-                  label={t(`audit.copy.reportStates.${copy.reportState ?? "local"}`)}
-                  tone={copy.reportState === "refused" ? "error" : "neutral"}
-                />
-                {differences.length > 0 && (
-                  <SectionLabel
-                    label={t("audit.copy.differenceCount", { count: differences.length })}
+        {() =>
+          isPending ? (
+            <LoadingState />
+          ) : (
+            <RecordList
+              label={t("audit.copy.listLabel")}
+              items={differences}
+              getKey={({ record }) => record.id}
+              renderItem={(difference) => (
+                <CopyDifferenceCard difference={difference} findLabel={findLabel} />
+              )}
+              isNested
+              header={
+                <>
+                  <Text>{t("audit.discrepancy.explanation")}</Text>
+                  <StatusBadge
+                    label={t(`audit.copy.reportStates.${copy.reportState ?? "local"}`)}
+                    tone={copy.reportState === "refused" ? "error" : "neutral"}
                   />
-                )}
-              </>
-            }
-            empty={
-              <Hint message={t(snapshot ? "audit.copy.noDifferences" : "audit.copy.notCached")} />
-            }
-          />
-        )}
+                  {differences.length > 0 && (
+                    <SectionLabel
+                      label={t("audit.copy.differenceCount", { count: differences.length })}
+                    />
+                  )}
+                </>
+              }
+              empty={
+                <Hint message={t(snapshot ? "audit.copy.noDifferences" : "audit.copy.notCached")} />
+              }
+            />
+          )
+        }
       </QueryState>
     </Dialog>
   );

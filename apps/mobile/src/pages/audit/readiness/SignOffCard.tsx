@@ -30,13 +30,8 @@ export function SignOffCard({ snapshot, onSignOff }: SignOffCardProps): ReactNod
   const isSigned = signOffs.length > 0;
   const badgeLabel = isSigned ? changesLabel : t("audit.signOff.none");
 
-  const getHeading = (signOff: SignOff): { title: string; subtitle: string } => ({
-    title: t("audit.signOff.signedBy", { name: signOff.signedByName }),
-    subtitle: t("audit.signOff.coverage", {
-      time: formatDateTime(signOff.signedAt),
-      sequence: signOff.signedSequence,
-    }),
-  });
+  const describeCoverage = ({ signedAt, signedSequence }: SignOff): string =>
+    t("audit.signOff.coverage", { time: formatDateTime(signedAt), sequence: signedSequence });
 
   function renderAction(): ReactNode {
     if (status === "archived")
@@ -57,7 +52,8 @@ export function SignOffCard({ snapshot, onSignOff }: SignOffCardProps): ReactNod
           key={signOff.id}
           variant="inset"
           leading={<Avatar name={signOff.signedByName} />}
-          {...getHeading(signOff)}
+          title={signOff.signedByName}
+          subtitle={describeCoverage(signOff)}
           hasChevron
           onPress={() => setOpenSignOff(signOff)}
         />
@@ -73,7 +69,11 @@ export function SignOffCard({ snapshot, onSignOff }: SignOffCardProps): ReactNod
       )}
       <Hint message={t("audit.readiness.methodology")} />
       {openSignOff && (
-        <Dialog {...getHeading(openSignOff)} onClose={() => setOpenSignOff(null)}>
+        <Dialog
+          title={t("audit.signOff.signedBy", { name: openSignOff.signedByName })}
+          subtitle={describeCoverage(openSignOff)}
+          onClose={() => setOpenSignOff(null)}
+        >
           <LabeledValue label={t("audit.signOff.statement")} value={openSignOff.statement} />
           <OpenItemsCard items={openSignOff.openItems} />
         </Dialog>

@@ -103,7 +103,7 @@ export function Trail({
             isPlain={isExpanded}
           >
             <Button
-              label={t("audit.timeline.clearFilters")}
+              label={t("records.clearFilters")}
               variant="tonal"
               onPress={() => filterProps.onFilterChange(EMPTY_FILTER)}
             />
@@ -124,11 +124,11 @@ export function Trail({
         </>
       }
     >
-      <Card style={[styles.timeline, { marginBottom: bottomInset }]}>{list}</Card>
+      <Card style={[styles.timeline, { marginBottom: bottomInset, paddingBottom: 0 }]}>{list}</Card>
     </SidebarLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: { flex: 1, paddingBottom: 0, overflow: "hidden" },
+  timeline: { flex: 1, overflow: "hidden" },
 });

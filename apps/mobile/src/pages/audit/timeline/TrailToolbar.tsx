@@ -1,7 +1,7 @@
 import type { AuditSummary } from "@hazroom/domain/schemas/auditEvent";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { FilterChip } from "../../../components/FilterChip";
 import { Row } from "../../../components/Row";
 import { SearchField } from "../../../components/SearchField";
@@ -38,30 +38,38 @@ export function TrailToolbar({
         variant={variant}
         style={isCompact ? styles.searchRow : styles.search}
       />
-      {!isExpanded && (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
+        {!isExpanded && (
+          <FilterChip
+            label={t("audit.timeline.kind")}
+            allLabel={t("audit.kinds.all")}
+            options={kinds.map(({ name, icon }) => ({
+              value: name,
+              label: t(`audit.kinds.${name}`),
+              icon,
+            }))}
+            value={filter.kind?.name ?? null}
+            onChange={(name) =>
+              updateFilter({ kind: kinds.find((kind) => kind.name === name) ?? null })
+            }
+          />
+        )}
         <FilterChip
-          label={t("audit.timeline.kind")}
-          allLabel={t("audit.kinds.all")}
-          options={kinds.map(({ name, icon }) => ({
-            value: name,
-            label: t(`audit.kinds.${name}`),
-            icon,
-          }))}
-          value={filter.kind?.name ?? null}
-          onChange={(name) =>
-            updateFilter({ kind: kinds.find((kind) => kind.name === name) ?? null })
-          }
+          label={t("audit.timeline.person")}
+          allLabel={t("audit.timeline.anyone")}
+          options={summary?.actors.map(({ id, name }) => ({ value: id, label: name })) ?? []}
+          value={filter.actorId}
+          onChange={(actorId) => updateFilter({ actorId })}
+          variant={variant}
         />
-      )}
-      <FilterChip
-        label={t("audit.timeline.person")}
-        allLabel={t("audit.timeline.anyone")}
-        options={summary?.actors.map(({ id, name }) => ({ value: id, label: name })) ?? []}
-        value={filter.actorId}
-        onChange={(actorId) => updateFilter({ actorId })}
-        variant={variant}
-      />
-      <DateRangeChip range={filter} onChange={updateFilter} variant={variant} />
+        <DateRangeChip range={filter} onChange={updateFilter} variant={variant} />
+      </ScrollView>
     </Row>
   );
 }
@@ -69,5 +77,7 @@ export function TrailToolbar({
 const styles = StyleSheet.create({
   toolbar: { paddingBottom: 12 },
   search: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  chipScroller: { flexGrow: 0 },
+  chips: { gap: 8 },
   searchRow: { width: "100%" },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Dialog } from "../../../components/Dialog";
 import { Hint } from "../../../components/Hint";
 import { useSigningKeys, useStudyCheckpoint } from "../../../hooks/useIntegrity";
-import { CopyableValue } from "../../settings/CopyableValue";
+import { CopyableValue } from "../../../components/CopyableValue";
 import { openWithPinnedKeys } from "../events/verifyEvent";
 import { SigningKeyNotice } from "../notices/SigningKeyNotice";
 import { Fingerprints } from "./Fingerprints";

@@ -7,7 +7,7 @@ import { Text } from "../../../components/Text";
 import { useLayout } from "../../../theme/useLayout";
 
 const APPEARANCE_BY_STATE = {
-  unchecked: { icon: "Shield", color: "onSurfaceVariant", progress: 0 },
+  unchecked: { icon: "ShieldSearch", color: "onSurfaceVariant", progress: 0 },
   running: { icon: "ShieldSearch", color: "info", progress: 0 },
   unconfirmed: { icon: "Key", color: "onSurfaceVariant", progress: 1 },
   verified: { icon: "ShieldTick", color: "success", progress: 1 },

@@ -37,6 +37,10 @@ function getVerdict({ progress, result, newerEventCount }: VerificationState): V
 
   const time = formatDateTimeInSentence(result.checkedAt);
   const checkedAt = t("audit.verification.checkedAt", { time });
+  if (result.failures.length === 1 && result.failures[0]?.code === "signer_untrusted") {
+    const title = t("audit.verification.unconfirmed");
+    return { state: "unconfirmed", title, message: t("audit.verification.unconfirmedHint") };
+  }
   if (result.failures.length > 0) {
     const message = `${checkedAt} ${t("audit.verification.failedHint")}`;
     return { state: "failed", title: getFailureTitle(result.failures), message };
@@ -72,7 +76,7 @@ export function VerificationCard({ studyId }: { studyId: string }): ReactNode {
       <Row>
         <Button
           label={t(result ? "audit.verification.verifyAgain" : "audit.verification.verify")}
-          icon={result ? "RotateLeft" : "ShieldSearch"}
+          icon={result ? "Refresh" : "ShieldSearch"}
           variant={result ? "tonal" : "secondary"}
           isLoading={progress !== null}
           isFlexible

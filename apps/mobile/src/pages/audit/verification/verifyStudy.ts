@@ -7,6 +7,7 @@ import { ApiError } from "../../../api/ApiError";
 import type { CachedStudy } from "../../../domain/StudyView";
 import { fetchEvents, fetchVerification, requestVerification } from "../../../services/audit";
 import { nobleCrypto } from "../../../services/auditCrypto";
+import { readTreeHead } from "../../../sync/integrity/checkpointVerification";
 import { listTypedRecords } from "../events/recordLookup";
 import { openWithPinnedKeys } from "../events/verifyEvent";
 import { createTimeSlicer, waitForTimeout } from "./timeSlicer";
@@ -51,9 +52,9 @@ async function verifyOnDevice(verification: StudyVerification): Promise<Verifica
   if (checkpoint instanceof AuditLogError) {
     const code = checkpoint.code === "key_unknown" ? "signer_untrusted" : "checkpoint_invalid";
     addFailure(verifier.failures, { code });
-  } else {
-    verifier.checkTreeHead(checkpoint);
   }
+  const treeHead = readTreeHead(cachedStudy.checkpoint, log.id);
+  if (treeHead) verifier.checkTreeHead(treeHead);
   await visitInSlices(listTypedRecords(cachedStudy), ({ recordType, record }) =>
     verifier.checkRecord(recordType, record),
   );

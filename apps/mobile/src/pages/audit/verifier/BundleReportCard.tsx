@@ -38,7 +38,7 @@ function ContentsCard({ contents }: { contents: BundleContents }): ReactNode {
   ];
   return (
     <Card variant="inset" title={studyTitle ?? contents.studyId}>
-      <ValueGrid values={redactionCount > 0 ? values : values.slice(0, -1)} columnCount={2} />
+      <ValueGrid values={redactionCount > 0 ? values : values.slice(0, -1)} />
       <Fingerprints checkpoint={contents.checkpoint} />
     </Card>
   );
@@ -68,7 +68,7 @@ export function BundleReportCard({
         {contents && <ContentsCard contents={contents} />}
         <Button
           label={t("audit.verifier.again")}
-          icon="RotateLeft"
+          icon="Edit2"
           variant="tonal"
           onPress={onRestart}
         />
