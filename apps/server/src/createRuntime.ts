@@ -57,7 +57,7 @@ export async function createRuntime(
   return {
     context,
     startJobs() {
-      stopJobs ??= startJobRunner(context, JOBS);
+      if (settings.jobConcurrency > 0) stopJobs ??= startJobRunner(context, JOBS);
     },
     async close() {
       await stopJobs?.();

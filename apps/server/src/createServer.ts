@@ -6,11 +6,13 @@ import Fastify from "fastify";
 import type { ServerContext } from "./context";
 import type { ApiServer } from "./http/apiServer";
 import { handleError, handleUnknownRoute } from "./http/errorHandler";
+import { registerJsonParser } from "./http/jsonParser";
 import { registerOpenApi } from "./http/openApi";
 import { registerSecurityHeaders } from "./http/securityHeaders";
 import { compileResponseSerializer } from "./http/serialization";
 import { compileRequestValidator } from "./http/validation";
 import { registerWebApp } from "./http/webApp";
+import { RequestLogController } from "./logger";
 import { registerAccessControl } from "./modules/access/accessControl";
 import { registerSockets } from "./modules/access/sockets";
 import { registerAccountRoutes } from "./modules/accounts/routes";
@@ -26,6 +28,7 @@ import { registerInvitationRoutes } from "./modules/invitations/routes";
 import { registerMembershipRoutes } from "./modules/memberships/routes";
 import { registerMutationRoutes } from "./modules/mutations/routes";
 import { registerPhotoRoutes } from "./modules/photos/routes";
+import { registerQuestionRoutes } from "./modules/questions/routes";
 import { registerRecommendationRoutes } from "./modules/recommendations/routes";
 import { registerSignOffRoutes } from "./modules/sign-offs/routes";
 import { registerStudyRoutes } from "./modules/studies/routes";
@@ -47,6 +50,7 @@ const ROUTE_MODULES = [
   registerMembershipRoutes,
   registerMutationRoutes,
   registerPhotoRoutes,
+  registerQuestionRoutes,
   registerRecommendationRoutes,
   registerSignOffRoutes,
   registerStudyRoutes,
@@ -64,6 +68,7 @@ export async function createServer(context: ServerContext): Promise<ApiServer> {
   const { settings } = context;
   const server: ApiServer = Fastify({
     loggerInstance: context.logger,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_JSON_BYTES,
@@ -77,7 +82,7 @@ export async function createServer(context: ServerContext): Promise<ApiServer> {
   server.setSerializerCompiler(compileResponseSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
-  server.removeContentTypeParser("text/plain");
+  registerJsonParser(server);
   await server.register(multipart);
 
   await registerSecurityHeaders(server, settings.publicUrl);

@@ -1,12 +1,31 @@
 import { DomainError } from "@hazroom/domain/errors";
-import type { FastifyRequest } from "fastify";
+import { LogController, type FastifyReply, type FastifyRequest } from "fastify";
 import pg from "pg";
 import { pino, type DestinationStream, type Logger } from "pino";
 import type { Settings } from "./settings";
 
-/** Logs the path without its query, which can hold a sign-in code or a download signature. */
-function serializeRequest(request: FastifyRequest): object {
-  return { method: request.method, path: request.url.split("?")[0], address: request.ip };
+/** Logs one line per request, without its query, which can hold a sign-in code or a signature. */
+export class RequestLogController extends LogController {
+  constructor() {
+    super({ disableRequestLogging: true, requestIdLogLabel: "requestId" });
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = {
+      method: request.method,
+      path: request.url.split("?")[0],
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+      address: request.ip,
+      actorId: request.principal?.id,
+    };
+    if (error) request.log.error({ ...fields, err: error }, "response failed");
+    else request.log.info(fields, "request completed");
+  }
 }
 
 /** Logs listed fields only: a PostgreSQL error's `detail`, for one, quotes the failing row. */
@@ -31,7 +50,7 @@ export function createLogger(level: Settings["logLevel"], destination?: Destinat
   const options = {
     level,
     timestamp: pino.stdTimeFunctions.isoTime,
-    serializers: { req: serializeRequest, err: serializeError, error: serializeError },
+    serializers: { err: serializeError, error: serializeError },
   };
   return pino(options, destination);
 }

@@ -16,6 +16,18 @@ function Url(...protocols: string[]): TString {
 }
 
 const HttpUrl = Url("https", "http");
+const Origin = Type.Refine(
+  HttpUrl,
+  (value) => /^https?:\/\/[^/?#]+\/?$/.test(value),
+  () => "must be a scheme and a host, without a path",
+);
+const PROXY_RANGE = /^(loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:]+(\/\d+)?)$/i;
+const ProxyList = Type.Refine(
+  Type.String(),
+  (value) =>
+    /^(true|false)$/.test(value) || parseList(value).every((range) => PROXY_RANGE.test(range)),
+  () => "must be true, false, or the proxies' addresses or CIDR ranges",
+);
 const OptionalString = Type.Optional(Type.String());
 const LogLevel = Type.Enum(["debug", "info", "warn", "error", "silent"]);
 
@@ -25,7 +37,7 @@ const DatabaseVariables = Type.Object({
 
 const Variables = Type.Object({
   ...DatabaseVariables.properties,
-  PUBLIC_URL: HttpUrl,
+  PUBLIC_URL: Origin,
   SMTP_URL: Url("smtps", "smtp"),
   MAIL_FROM: Type.String({ pattern: "@" }),
   AUDIT_SIGNING_KEY: Type.String(),
@@ -33,8 +45,9 @@ const Variables = Type.Object({
   DATA_DIRECTORY: OptionalString,
   HOST: OptionalString,
   PORT: Type.Optional(Type.Integer({ minimum: 0, maximum: 65_535 })),
-  TRUST_PROXY: OptionalString,
+  TRUST_PROXY: Type.Optional(ProxyList),
   DATABASE_POOL_SIZE: Type.Optional(Type.Integer({ minimum: 2 })),
+  JOB_CONCURRENCY: Type.Optional(Type.Integer({ minimum: 0 })),
   RATE_LIMIT_PER_MINUTE: Type.Optional(Type.Integer({ minimum: 1 })),
   BILLING_PORTAL_URL: Type.Optional(HttpUrl),
   WORKSHEET_URL: Type.Optional(HttpUrl),
@@ -56,6 +69,8 @@ type Environment = Record<string, string | undefined>;
 export type Settings = {
   databaseUrl: string;
   databasePoolSize: number;
+  /** With 0, the process serves requests and leaves jobs to the others. */
+  jobConcurrency: number;
   /** Has no trailing slash. */
   publicUrl: string;
   smtpUrl: string;
@@ -135,6 +150,7 @@ export function loadSettings(environment: Environment): Settings {
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE ?? 10,
+    jobConcurrency: variables.JOB_CONCURRENCY ?? 4,
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ""),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,

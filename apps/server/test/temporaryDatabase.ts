@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import pg from "pg";
 import {
   dropDatabase,
   ensureDatabase,
@@ -15,4 +16,16 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const url = serverUrl ? replaceDatabaseName(serverUrl, name) : getLocalDatabaseUrl(name);
   await ensureDatabase(url);
   return { url, drop: () => dropDatabase(url) };
+}
+
+/** Ends every connection to one database, as a restart of PostgreSQL would. */
+export async function terminateConnections(databaseUrl: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client
+    .query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+    )
+    .finally(() => client.end());
 }

@@ -25,6 +25,7 @@ export const MAX_DRAWING_PIXELS = 150_000_000;
 export const MAX_IMPORT_BYTES = 20_000_000;
 export const MAX_IMPORT_UNZIPPED_BYTES = 100_000_000;
 export const MAX_JSON_BYTES = 4_000_000;
+export const MAX_JSON_VALUES = 250_000;
 
 /** Inclusive bounds on the year of a date or time in a request. */
 export const MIN_YEAR = 1900;

@@ -5,12 +5,12 @@ import { withServerContext } from "./withServerContext";
 export function registerRevokeTokensCommand(program: Command): void {
   program
     .command("revoke-tokens")
-    .description("sign every user out and revoke every API key; run it after a restore")
+    .description("revoke every token, API key and pending invitation; run it after a restore")
     .option("--passwords", "also remove every password, so that users sign in by emailed code")
     .action(async ({ passwords = false }: { passwords?: boolean }) => {
       const { tokenCount, apiKeyCount } = await withServerContext((context) =>
         revokeAllAccess(context, { includePasswords: passwords }),
       );
-      console.log(`Revoked ${tokenCount} token(s) and ${apiKeyCount} API key(s).`);
+      console.log(`Revoked ${tokenCount} token(s), ${apiKeyCount} API key(s) and all invitations.`);
     });
 }

@@ -1,6 +1,7 @@
 import { userInfo } from "node:os";
 import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from "kysely";
 import pg from "pg";
+import { withPreparedStatements } from "./preparedStatements";
 import type { Tables } from "./tables";
 
 /** A connection pool or a transaction. */
@@ -11,9 +12,15 @@ export type Transaction = KyselyTransaction<Tables>;
 const CONNECTION_TIMEOUT_MS = 30_000;
 const KEEPALIVE_DELAY_MS = 15_000;
 
-/** PostgreSQL otherwise keeps the locks of a host that vanished for over two hours. */
-const SERVER_KEEPALIVE_OPTIONS =
-  "-c tcp_keepalives_idle=15 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3";
+const SESSION_SETTINGS = [
+  // PostgreSQL otherwise keeps the locks of a host that vanished for over two hours.
+  "tcp_keepalives_idle=15",
+  "tcp_keepalives_interval=5",
+  "tcp_keepalives_count=3",
+  // A plan that is cached while its table is small must still use the index once it has grown.
+  "random_page_cost=1.1",
+  "jit=off",
+];
 
 // pg takes its default role from $USER, which services and containers often lack. libpq asks the
 // operating system.
@@ -46,7 +53,7 @@ export function createPool(databaseUrl: string, options: PoolOptions = {}): pg.P
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     types: options.types,
-    options: SERVER_KEEPALIVE_OPTIONS,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
   // An `error` event without a listener ends the process. The pool repeats its idle clients' errors.
   pool.on("connect", (client) => client.on("error", (error) => options.onConnectionError?.(error)));
@@ -56,7 +63,7 @@ export function createPool(databaseUrl: string, options: PoolOptions = {}): pg.P
 
 export function createDatabase(databaseUrl: string, options?: PoolOptions): Database {
   const pool = createPool(databaseUrl, { ...options, types: createTypeParsers() });
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
 }
 
 /** Runs `read` against one consistent snapshot of the database. */

@@ -14,12 +14,18 @@ const NETWORK_ERROR_CODES = ["ECONNREFUSED", "ECONNRESET", "EPIPE", "ETIMEDOUT"]
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|Client .* is not queryable|timeout exceeded when trying to connect|timeout expired|Postgres connection has been discarded)/;
 
+/** A prepared `SELECT *` fails once a migration has added a column to its table. */
+export function isStaleStatement(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.routine === "RevalidateCachedQuery";
+}
+
 export function isUniqueViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
 }
 
 /** Whether the same request can succeed later, with no change to the server. */
 export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
+  if (isStaleStatement(error)) return true;
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(error.code ?? "");
   return (
     NETWORK_SYSCALLS.includes(error.syscall ?? "") ||

@@ -1,5 +1,6 @@
 import { runMigrations as migrateJobQueue } from "graphile-worker";
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from "kysely";
+import { ConfigurationError } from "../configurationError";
 import { createPool } from "./connection";
 import * as accounts from "./migrations/0001-accounts";
 import * as auditLog from "./migrations/0002-audit-log";
@@ -42,7 +43,9 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
         db: database,
         provider,
       }).migrateToLatest();
-      if (error) throw new Error("the database could not be migrated", { cause: error });
+      if (error) {
+        throw new ConfigurationError(`Cannot migrate the database: ${(error as Error).message}`);
+      }
       return results.map((result) => result.migrationName);
     });
   } finally {

@@ -79,8 +79,23 @@ function listIssues(validator: Validator, value: unknown): ValidationIssue[] {
     .slice(0, MAX_REPORTED_ISSUES);
 }
 
+/** TypeBox checks an array's length only after all of its items, however many there are. */
+function assertArrayLengths(schema: TSchema, value: unknown, path: string[]): void {
+  if (Array.isArray(value)) {
+    const { maxItems = Infinity } = schema as { maxItems?: number };
+    if (value.length <= maxItems) return;
+    const message = `must not have more than ${maxItems} items`;
+    throw createValidationError({ path: path.join("."), message });
+  }
+  if (typeof value !== "object" || value === null || !Type.IsObject(schema)) return;
+  for (const [key, property] of Object.entries(schema.properties)) {
+    assertArrayLengths(property, (value as Record<string, unknown>)[key], [...path, key]);
+  }
+}
+
 /** Validates and normalises `value`, or throws `validation_failed`. */
 export function parseInput<Schema extends TSchema>(schema: Schema, value: unknown): Static<Schema> {
+  assertArrayLengths(schema, value, []);
   const validator = getValidator(schema);
   if (!validator.Check(value)) throw createValidationError(...listIssues(validator, value));
   return normalizeValue(schema, value) as Static<Schema>;

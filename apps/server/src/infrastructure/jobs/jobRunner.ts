@@ -7,7 +7,8 @@ import { createPool } from "../../database/connection";
 import { listLockedJobIds, recordHeartbeat, unlockJobsOfDeadRunners } from "./heartbeatRepository";
 import type { AnyJob } from "./job";
 
-const CONCURRENT_JOB_COUNT = 4;
+/** One connection listens; the others fetch and complete jobs. A job uses `context.database`. */
+const POOL_SIZE = 3;
 const HEARTBEAT_INTERVAL_MS = 3_000;
 const RESTART_DELAY_MS = 1_000;
 /** A scheduled run that no process was up for is made up within this many milliseconds. */
@@ -60,7 +61,7 @@ async function superviseRunner(
 
   const runner = await run({
     pgPool: pool,
-    concurrency: CONCURRENT_JOB_COUNT,
+    concurrency: context.settings.jobConcurrency,
     noHandleSignals: true,
     events,
     logger: createQueueLogger(context),
@@ -102,7 +103,7 @@ export function startJobRunner(
   context: ServerContext,
   jobs: readonly AnyJob[],
 ): () => Promise<void> {
-  const pool = createPool(context.settings.databaseUrl, { size: CONCURRENT_JOB_COUNT });
+  const pool = createPool(context.settings.databaseUrl, { size: POOL_SIZE });
   const controller = new AbortController();
   const { signal } = controller;
 

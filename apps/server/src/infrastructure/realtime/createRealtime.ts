@@ -2,8 +2,9 @@ import { createAdapter } from "@socket.io/postgres-adapter";
 import type { FastifyBaseLogger } from "fastify";
 import { Server } from "socket.io";
 import { createAdapterPool } from "./adapterPool";
+import { createChangeBatcher } from "./changeBatcher";
 import type { Realtime } from "./Realtime";
-import { manageSocketSessions, type SocketServer } from "./socketSessions";
+import { manageSocketSessions, type SocketServer, type StudyChange } from "./socketSessions";
 
 /** Bounds how long a socket outlives a revocation whose message between processes was lost. */
 const REVALIDATION_INTERVAL_MS = 60_000;
@@ -39,9 +40,20 @@ export async function createRealtime(
   let revalidateLocalSockets: ReturnType<typeof manageSocketSessions> | undefined;
   socketServer.on("revalidate", (userId) => void revalidateLocalSockets?.(userId));
 
+  function deliverChanges(changes: StudyChange[]): void {
+    for (const { workspaceId, event } of changes) {
+      namespace.local.to(workspaceId).emit("study.changed", event);
+    }
+  }
+  socketServer.on("studiesChanged", deliverChanges);
+  const changeBatcher = createChangeBatcher((changes) => {
+    deliverChanges(changes);
+    namespace.serverSideEmit("studiesChanged", changes);
+  });
+
   return {
     emitStudyChanged(workspaceId, event) {
-      namespace.to(workspaceId).emit("study.changed", event);
+      changeBatcher.addChange({ workspaceId, event });
     },
 
     emitWorkspaceChanged(workspaceId) {
@@ -64,6 +76,7 @@ export async function createRealtime(
     },
 
     async close() {
+      changeBatcher.flushChanges();
       await namespace.adapter.close();
       // The pool serves requests in order, so this query waits for the messages still queued.
       await pool.query("SELECT").catch(() => undefined);

@@ -6,7 +6,11 @@ type ServerEvents = {
   "study.changed": (event: StudyChangedEvent) => void;
   "workspace.changed": (event: { workspaceId: string }) => void;
 };
-type ProcessEvents = { revalidate: (userId: string) => void };
+export type StudyChange = { workspaceId: string; event: StudyChangedEvent };
+type ProcessEvents = {
+  revalidate: (userId: string) => void;
+  studiesChanged: (changes: StudyChange[]) => void;
+};
 
 type SocketSession = {
   token: string;

@@ -71,3 +71,13 @@ export async function deleteAllUserCredentials(
   await transaction.deleteFrom("sign_in_codes").execute();
   return transaction.deleteFrom("auth_tokens").returning("userId").execute();
 }
+
+/** Lists the workspaces that have an active API key or a pending invitation. */
+export function listWorkspacesWithGrants(database: Database): Promise<{ workspaceId: string }[]> {
+  return database
+    .selectFrom("api_keys")
+    .select("workspaceId")
+    .where("revokedAt", "is", null)
+    .union(database.selectFrom("invitations").select("workspaceId").where("state", "=", "pending"))
+    .execute();
+}

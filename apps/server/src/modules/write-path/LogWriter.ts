@@ -1,14 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { getLogOrigin, signCheckpoint, verifyLogHead } from "@hazroom/audit-log/checkpoint";
-import { AuditLogError } from "@hazroom/audit-log/errors";
 import { encodeEvent, getPreviousValues } from "@hazroom/audit-log/event";
-import {
-  appendLeaf,
-  computeRootHash,
-  joinHashes,
-  splitHashes,
-  type Frontier,
-} from "@hazroom/audit-log/merkle";
+import { appendLeaf, joinHashes, type Frontier } from "@hazroom/audit-log/merkle";
 import { createIdConflictError, DomainError } from "@hazroom/domain/errors";
 import type {
   AuditAction,
@@ -23,6 +15,7 @@ import { generateSalt, nodeCrypto } from "../../infrastructure/auditCrypto";
 import type { Actor } from "../access/actor";
 import { RECORD_TABLES } from "../records/recordTables";
 import { storeBatch } from "./batchRepository";
+import { getFrontier, signHead, verifyHead } from "./headSignature";
 import { findIdUses, type EventSummary } from "./logRepository";
 
 export type AppendOptions = {
@@ -69,7 +62,6 @@ export abstract class LogWriter<Types extends RecordType> {
   protected readonly context: ServerContext;
   protected readonly pendingEvents: PendingEvent[] = [];
   protected abstract readonly eventsPerStatement: number;
-  private readonly origin: string;
   private frontier: Frontier;
 
   /** `scope.transaction` must hold the lock of `head`. */
@@ -81,11 +73,10 @@ export abstract class LogWriter<Types extends RecordType> {
   ) {
     this.context = scope.context;
     this.transaction = scope.transaction;
-    this.origin = getLogOrigin(head.studyId === null ? "workspace" : "study", head.id);
-    this.frontier = { size: head.treeSize, hashes: splitHashes(head.subtreeHashes) };
+    this.frontier = getFrontier(head);
     const now = scope.context.now().toISOString();
     this.at = now > head.lastEventAt ? now : head.lastEventAt;
-    if (!isNewLog) this.verifyHead();
+    if (!isNewLog) verifyHead(head, scope.context.auditKeys);
     scope.writers.push(this);
   }
 
@@ -150,6 +141,12 @@ export abstract class LogWriter<Types extends RecordType> {
     for (let index = 0; index < this.pendingEvents.length; index += this.eventsPerStatement) {
       const batch = this.pendingEvents.slice(index, index + this.eventsPerStatement);
       const events = batch.map((event) => this.addLeaf(event));
+      const head = {
+        ...this.head,
+        treeSize: this.frontier.size,
+        subtreeHashes: joinHashes(this.frontier.hashes),
+        lastEventAt: this.at,
+      };
       const isLastBatch = this.frontier.size === this.sequence;
       await storeBatch(this.transaction, {
         events,
@@ -158,37 +155,13 @@ export abstract class LogWriter<Types extends RecordType> {
           isInsert: previous === null,
           row: unloggedColumns ? { ...unloggedColumns, ...record } : record,
         })),
-        head: {
-          ...this.head,
-          treeSize: this.frontier.size,
-          subtreeHashes: joinHashes(this.frontier.hashes),
-          checkpoint: isLastBatch ? this.signHead() : this.head.checkpoint,
-          lastEventAt: this.at,
-        },
+        head: isLastBatch ? signHead(head, this.context.auditKeys) : head,
       });
     }
   }
 
   /** Tells connected devices about the write. `runWrite` calls it after the commit. */
   abstract notifyMembers(): Promise<void> | void;
-
-  /** The server never signs a history that it did not write. */
-  private verifyHead(): void {
-    const head = { checkpoint: this.head.checkpoint, frontier: this.frontier };
-    try {
-      verifyLogHead(head, this.origin, this.context.auditKeys.verifierKeys, nodeCrypto);
-    } catch (error) {
-      if (!(error instanceof AuditLogError)) throw error;
-      const message = `the head of ${this.origin} does not verify: ${error.code}`;
-      throw new DomainError("audit_log_corrupt", message);
-    }
-  }
-
-  private signHead(): string {
-    const rootHash = computeRootHash(this.frontier, nodeCrypto);
-    const checkpoint = { origin: this.origin, treeSize: this.frontier.size, rootHash };
-    return signCheckpoint(checkpoint, this.context.auditKeys.signer);
-  }
 
   private addLeaf(event: PendingEvent): AuditEventRow {
     const { id: logId, workspaceId, studyId } = this.head;

@@ -1,0 +1,215 @@
+import { randomBytes } from "node:crypto";
+import { openCheckpoint } from "@hazroom/audit-log/checkpoint";
+import { sql } from "kysely";
+import { beforeAll, describe, expect, it } from "vitest";
+import {
+  addMember,
+  createParkMutation,
+  createStudyFixture,
+  listEvents,
+  sendMutations,
+} from "../../../test/fixtures";
+import { createClosedSessionMutations } from "../../../test/registerFixtures";
+import { acceptSuggestion, addSuggestion } from "../../../test/suggestions/reviewFixtures";
+import { useTestServer } from "../../../test/testServer";
+import { waitUntil } from "../../../test/waitUntil";
+import type { LogHead } from "../../database/tables";
+import {
+  createAuditKeys,
+  generateAuditKeyPair,
+  nodeCrypto,
+} from "../../infrastructure/auditCrypto";
+import { OPERATOR_ACTOR } from "../access/actor";
+import { verifyStoredLog } from "../audit/verifyStoredLog";
+import { RECORD_TABLES } from "../records/recordTables";
+import { signHead } from "./headSignature";
+import { getLogHead } from "./logRepository";
+import { writeStudy } from "./writeStudy";
+
+const server = useTestServer();
+
+describe("appending", () => {
+  it("numbers 30 concurrent writes without gaps and signs the resulting tree", async () => {
+    const { admin, study } = await createStudyFixture(server);
+
+    await Promise.all(
+      Array.from({ length: 30 }, () => sendMutations(admin, study.id, [createParkMutation()])),
+    );
+
+    const { questions, checkpoint } = (await admin.get(`/studies/${study.id}/changes`)).body;
+    expect(questions).toMatchObject(
+      Array.from({ length: 30 }, (_, index) => ({ number: index + 1, lastSequence: index + 2 })),
+    );
+    const { verifierKeys } = server.context.auditKeys;
+    expect(
+      openCheckpoint(checkpoint, `hazroom/study/${study.id}`, verifierKeys, nodeCrypto),
+    ).toMatchObject({ treeSize: 31 });
+    expect(await verifyStoredLog(server.context, { kind: "study", id: study.id })).toMatchObject({
+      eventCount: 31,
+      failures: [],
+    });
+  });
+
+  it("keeps event times from decreasing when the clock jumps back", async () => {
+    const { admin, study } = await createStudyFixture(server);
+    server.setTime(new Date(Date.now() - 3_600_000));
+
+    await sendMutations(admin, study.id, [createParkMutation()]);
+
+    const [creation, parking] = await listEvents(server, study.id);
+    expect(parking?.at).toBe(creation?.at);
+  });
+
+  it("stores nothing when a later statement of a write fails", async () => {
+    const { admin, study } = await createStudyFixture(server);
+
+    const failingWrite = writeStudy(
+      server.context,
+      { studyId: study.id, actor: OPERATOR_ACTOR },
+      (write) => {
+        for (let index = 0; index <= 300; index += 1) {
+          const record = { ...study, title: index < 300 ? `Title ${index}` : "NUL \0" };
+          write.append({ recordType: "study", action: "study.updated", record, previous: study });
+        }
+      },
+    );
+
+    await expect(failingWrite).rejects.toThrow("unsupported Unicode escape sequence");
+    expect((await admin.get(`/studies/${study.id}/changes`)).body).toMatchObject({
+      sequence: 1,
+      study,
+    });
+    expect(await sendMutations(admin, study.id, [createParkMutation()])).toMatchObject([
+      { status: "applied" },
+    ]);
+  });
+
+  it("shows a write that waited for the lock what the previous writer committed", async () => {
+    const { admin, study } = await createStudyFixture(server);
+    const waitingBackends = sql`
+      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    let waitingRequest: ReturnType<typeof sendMutations> | undefined;
+
+    await writeStudy(
+      server.context,
+      { studyId: study.id, actor: OPERATOR_ACTOR },
+      async (write) => {
+        waitingRequest = sendMutations(admin, study.id, [createParkMutation()]);
+        await waitUntil(
+          async () => (await waitingBackends.execute(server.context.database)).rows.length,
+        );
+        const record = { ...study, status: "archived" as const };
+        write.append({ recordType: "study", action: "study.archived", record, previous: study });
+      },
+    );
+
+    expect(await waitingRequest).toMatchObject([{ error: { code: "study_archived" } }]);
+  });
+
+  it("refuses a member who was deactivated after the request was authorised", async () => {
+    const { admin, workspaceId, study } = await createStudyFixture(server);
+    const { id, membershipId, displayName: name } = await addMember(server, workspaceId);
+    const actor = {
+      type: "user",
+      id,
+      name,
+      workspaceId,
+      membershipId,
+      role: "member",
+      isEngineer: false,
+    } as const;
+    await admin.patch(`/memberships/${membershipId}`, { active: false });
+
+    const write = writeStudy(server.context, { studyId: study.id, actor }, () => "written");
+
+    await expect(write).rejects.toMatchObject({ code: "not_found" });
+  });
+});
+
+describe("a head that does not verify", () => {
+  const otherKeys = createAuditKeys(generateAuditKeyPair().signerKey);
+
+  it.each<[string, (head: LogHead) => Partial<LogHead>]>([
+    ["other subtree hashes", () => ({ subtreeHashes: randomBytes(32) })],
+    ["no subtree hashes", () => ({ subtreeHashes: Buffer.alloc(0) })],
+    ["a smaller size", () => ({ treeSize: 1 })],
+    [
+      "the values of a new log",
+      () => ({ treeSize: 0, checkpoint: "", subtreeHashes: Buffer.alloc(0) }),
+    ],
+    [
+      "an edited checkpoint",
+      (head) => ({ treeSize: 4, checkpoint: head.checkpoint.replace("\n2\n", "\n4\n") }),
+    ],
+    ["another key's signature", (head) => ({ checkpoint: signHead(head, otherKeys).checkpoint })],
+    [
+      "another log's origin",
+      (head) => ({
+        checkpoint: signHead({ ...head, studyId: null }, server.context.auditKeys).checkpoint,
+      }),
+    ],
+  ])("refuses writes and serves reads when it has %s", async (_description, alterHead) => {
+    const { admin, study } = await createStudyFixture(server);
+    await sendMutations(admin, study.id, [createParkMutation()]);
+    const { database } = server.context;
+    const changes = alterHead(await getLogHead(database, study.id));
+    await database.updateTable("audit_logs").set(changes).where("id", "=", study.id).execute();
+
+    const write = await admin.post(`/studies/${study.id}/mutations`, {
+      mutations: [createParkMutation()],
+    });
+
+    expect([write.status, write.body.error.code]).toEqual([503, "audit_log_corrupt"]);
+    expect((await admin.get(`/studies/${study.id}/changes`)).status).toBe(200);
+    expect(await listEvents(server, study.id)).toHaveLength(2);
+  });
+});
+
+describe("SQL from outside the write path", () => {
+  beforeAll(async () => {
+    const { admin, study } = await createStudyFixture(server);
+    await sendMutations(admin, study.id, createClosedSessionMutations());
+    await acceptSuggestion(admin, await addSuggestion(admin, study.id));
+  });
+
+  const loggedTables = [...new Set(Object.values(RECORD_TABLES).map(({ table }) => table))];
+
+  it.each([
+    "UPDATE audit_events SET payload = '{}'",
+    "UPDATE suggestions SET state = 'pending'",
+    "UPDATE sessions SET state = 'open'",
+    "UPDATE attendances SET present = false",
+    `INSERT INTO attendances SELECT (jsonb_populate_record(attendances, jsonb_build_object('id', gen_random_uuid()))).* FROM attendances`,
+    ...["audit_events", "audit_logs", ...loggedTables].flatMap((table) => [
+      `DELETE FROM ${table}`,
+      `TRUNCATE ${table} CASCADE`,
+    ]),
+  ])("fails for %s", async (statement) => {
+    await expect(sql.raw(statement).execute(server.context.database)).rejects.toThrow(
+      "is not allowed",
+    );
+  });
+
+  it("cannot switch a trigger off with session_replication_role", async () => {
+    const { rows } = await sql`
+      SELECT DISTINCT tgenabled FROM pg_trigger JOIN pg_class ON pg_class.oid = tgrelid
+      WHERE NOT tgisinternal AND relnamespace = 'public'::regnamespace
+    `.execute(server.context.database);
+
+    expect(rows).toEqual([{ tgenabled: "A" }]);
+  });
+});
+
+it.each(
+  Object.entries(RECORD_TABLES).filter(([recordType]) => recordType !== "study_registration"),
+)(
+  "logs every column of a %s except email addresses and secrets",
+  async (_recordType, { table, fields }) => {
+    const tables = await server.context.database.introspection.getTables();
+    const columns = tables.find(({ name }) => name === table)?.columns.map(({ name }) => name);
+
+    expect(columns?.filter((name) => !["email", "secretHash"].includes(name)).sort()).toEqual(
+      [...fields].sort(),
+    );
+  },
+);
