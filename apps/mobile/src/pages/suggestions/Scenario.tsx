@@ -1,8 +1,7 @@
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Row } from "../../components/Row";
+import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/Text";
 
 /** The node and deviation, without which a proposal cannot be judged. */
@@ -13,7 +12,7 @@ export function Scenario({ suggestion }: { suggestion: Suggestion }): ReactNode 
     { label: t("suggestions.card.deviation"), value: suggestion.deviation },
   ];
   return (
-    <Row gap={18} isWrapping style={styles.row}>
+    <View style={styles.row}>
       {parts.map(({ label, value }) => (
         <Text key={label} color="onSurfaceVariant" style={styles.text}>
           {`${label}: `}
@@ -22,8 +21,11 @@ export function Scenario({ suggestion }: { suggestion: Suggestion }): ReactNode 
           </Text>
         </Text>
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 }, text: { fontSize: 14, lineHeight: 20 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 18 },
+  text: { fontSize: 14, lineHeight: 20 },
+});

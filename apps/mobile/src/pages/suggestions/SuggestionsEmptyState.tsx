@@ -14,7 +14,7 @@ import { Row } from "../../components/Row";
 import { ScrollArea } from "../../components/ScrollArea";
 import { Text } from "../../components/Text";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { CopyableValue } from "../settings/CopyableValue";
+import { CopyableValue } from "../../components/CopyableValue";
 import { TemplateActions } from "./import/TemplateActions";
 
 type SuggestionsEmptyStateProps = {

@@ -20,49 +20,46 @@ export function CardHeader({ suggestion, items, index, onSelect }: CardHeaderPro
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const [previous, next] = [items[index - 1], items[index + 1]];
-  const isBrief = isCompact || suggestion.state !== "pending";
-  const provenance = (
-    <Text variant="label" style={!isCompact && styles.provenance}>
-      <Text weight="bold" color="onSurface">
-        {formatSuggestionLabel(suggestion)}
-      </Text>
-      {` · ${isBrief ? t("suggestions.card.provenanceBrief") : t("suggestions.card.provenance")}`}
-    </Text>
-  );
+  const provenance =
+    suggestion.state === "pending"
+      ? t("suggestions.card.provenance")
+      : t("suggestions.card.provenanceBrief");
 
   return (
-    <>
-      <Row gap={0} justify="space-between" isWrapping={isCompact}>
-        <KindBadge kind={suggestion.kind} />
-        {!isCompact && provenance}
-        <Row gap={0} style={styles.pager}>
-          <IconButton
-            icon="ArrowLeft2"
-            label={t("suggestions.card.previous")}
-            variant="plain"
-            isDisabled={!previous}
-            onPress={() => previous && onSelect(previous.id)}
-          />
-          <Text variant="label" weight="semibold" style={styles.position}>
-            {t("suggestions.card.position", { position: index + 1, total: items.length })}
-          </Text>
-          <IconButton
-            icon="ArrowRight2"
-            label={t("suggestions.card.next")}
-            variant="plain"
-            isDisabled={!next}
-            onPress={() => next && onSelect(next.id)}
-          />
-        </Row>
+    <Row gap={0} justify="space-between" isWrapping={isCompact}>
+      <KindBadge kind={suggestion.kind} />
+      <Text variant="label" style={styles.provenance}>
+        <Text weight="bold" color="onSurface">
+          {formatSuggestionLabel(suggestion)}
+        </Text>
+        {!isCompact && ` · ${provenance}`}
+      </Text>
+      <Row gap={0} style={styles.pager}>
+        <IconButton
+          icon="ArrowLeft2"
+          label={t("suggestions.card.previous")}
+          variant="plain"
+          isDisabled={!previous}
+          onPress={() => previous && onSelect(previous.id)}
+        />
+        <Text variant="label" weight="semibold" style={styles.position}>
+          {t("suggestions.card.position", { position: index + 1, total: items.length })}
+        </Text>
+        <IconButton
+          icon="ArrowRight2"
+          label={t("suggestions.card.next")}
+          variant="plain"
+          isDisabled={!next}
+          onPress={() => next && onSelect(next.id)}
+        />
       </Row>
-      {isCompact && provenance}
-    </>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  provenance: { flex: 1, marginLeft: 10 },
+  provenance: { flexGrow: 1, marginLeft: 8 },
   // The 48 dp targets extend into the pane's padding, which keeps the row as low as its badge.
-  pager: { marginVertical: -10, marginRight: -14 },
+  pager: { marginLeft: "auto", marginVertical: -10, marginRight: -14 },
   position: { marginHorizontal: -6, pointerEvents: "none" },
 });

@@ -19,13 +19,18 @@ export function ModelEvidence({ suggestion }: { suggestion: Suggestion }): React
 
   return (
     <Row gap={12} align="stretch" isWrapping>
-      <Card variant="inset" gap={4} style={styles.basis}>
+      <Card
+        variant="inset"
+        gap={4}
+        padding={isCompact ? 0 : undefined}
+        style={[styles.basis, isCompact && styles.plain]}
+      >
         <Text variant="label" weight="semibold">
           {t("suggestions.card.basis")}
         </Text>
         <Text>{t("suggestions.card.quotation", { text: suggestion.basis })}</Text>
       </Card>
-      <Card variant="inset" padding={12} style={styles.confidence}>
+      <Card variant="inset" padding={isCompact ? 8 : 12} style={styles.confidence}>
         <Row gap={12}>
           <ProgressRing
             progress={suggestion.confidence}
@@ -51,5 +56,6 @@ export function ModelEvidence({ suggestion }: { suggestion: Suggestion }): React
 
 const styles = StyleSheet.create({
   basis: { flexGrow: 20, flexShrink: 1, flexBasis: 300 },
+  plain: { backgroundColor: "transparent" },
   confidence: { flexGrow: 1, flexShrink: 1, flexBasis: 316, justifyContent: "center" },
 });

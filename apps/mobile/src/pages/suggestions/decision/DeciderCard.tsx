@@ -15,12 +15,12 @@ export function DeciderCard({ decider }: { decider: Decider }): ReactNode {
   const { displayName, company } = decider.membership;
 
   return (
-    <Card variant="outlined" padding={12}>
+    <Card variant="outlined" padding={10}>
       <Row gap={12}>
-        <Avatar name={displayName} tone="strong" size={48} />
+        <Avatar name={displayName} tone="strong" />
         <Column gap={0} flex={1}>
           <Text variant="titleMedium">{displayName}</Text>
-          <Text variant="label">
+          <Text variant="label" numberOfLines={1}>
             {t("suggestions.decision.engineer", { company: company ?? workspace.name })}
           </Text>
         </Column>

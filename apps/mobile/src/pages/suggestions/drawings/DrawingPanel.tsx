@@ -8,7 +8,6 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
-import { StatusBadge } from "../../../components/StatusBadge";
 import { Text } from "../../../components/Text";
 import { LIGHT_COLORS } from "../../../theme/colors";
 import { createStyles } from "../../../theme/createStyles";
@@ -51,12 +50,20 @@ export function DrawingPanel({
     <Card variant="outlined" padding={0} gap={0} style={drawing && styles.panel}>
       <Row style={styles.header}>
         <Icon name="DocumentText" size={18} />
-        <Row flex={1} isWrapping style={styles.titles}>
+        <View style={styles.titles}>
           <Text variant="label" weight="bold" color="onSurface">
             {reference}
           </Text>
           {notes.length > 0 && <Text variant="label">{notes.join(" · ")}</Text>}
-        </Row>
+          {drawing && region && (
+            <Row gap={6} aria-hidden style={!isCompact && styles.legend}>
+              <View style={styles.swatch} />
+              <Text variant="label" weight="semibold" color="info">
+                {t("suggestions.drawing.region")}
+              </Text>
+            </Row>
+          )}
+        </View>
         {drawing && (
           <Button
             label={t("suggestions.drawing.enlarge")}
@@ -68,7 +75,7 @@ export function DrawingPanel({
       </Row>
       {drawing && (
         <View
-          style={[styles.viewport, { minHeight: isCompact ? 140 : 190 }]}
+          style={[styles.viewport, { minHeight: isCompact ? 124 : 190 }]}
           onLayout={(event) => setViewport(event.nativeEvent.layout)}
         >
           <View style={styles.paper}>
@@ -83,11 +90,6 @@ export function DrawingPanel({
               </View>
             )}
           </View>
-          {region && (
-            <View aria-hidden style={styles.legend}>
-              <StatusBadge label={t("suggestions.drawing.region")} tone="info" isSolid />
-            </View>
-          )}
         </View>
       )}
       {drawing && isEnlarged && (
@@ -100,7 +102,7 @@ export function DrawingPanel({
 const useStyles = createStyles(({ colors, isDark }) => ({
   panel: { flexGrow: 1, overflow: "hidden" },
   header: { minHeight: 48, paddingLeft: 15, paddingRight: 6 },
-  titles: { rowGap: 0, paddingVertical: 6 },
+  titles: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 8, paddingVertical: 6 },
   viewport: { flexGrow: 1, borderTopWidth: 1, borderColor: colors.outlineVariant },
   // iOS ignores this filter and shows the sheet as it is. Enlarge does so everywhere.
   paper: {
@@ -112,5 +114,15 @@ const useStyles = createStyles(({ colors, isDark }) => ({
   },
   sheet: { position: "absolute" },
   region: { borderWidth: 2, borderRadius: 10 },
-  legend: { position: "absolute", right: 8, bottom: 8 },
+  // A label on the sheet itself could cover a tag.
+  legend: { marginLeft: "auto", paddingRight: 8 },
+  swatch: {
+    width: 18,
+    height: 12,
+    borderRadius: 3,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.info,
+    backgroundColor: colors.infoContainer,
+  },
 }));

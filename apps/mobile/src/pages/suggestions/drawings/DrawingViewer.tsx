@@ -38,7 +38,7 @@ export function DrawingViewer({ drawing, region = null, onClose }: DrawingViewer
           <ZoomableView
             aspectRatio={drawing.width / drawing.height}
             maxScale={Math.max(MIN_ZOOM_RANGE, pixelsPerDp * MAX_DP_PER_PIXEL)}
-            initialRegion={region ?? undefined}
+            initialRegion={region ? addSurroundings(region) : undefined}
           >
             <DrawingSheet drawing={drawing} region={region} />
           </ZoomableView>
@@ -46,6 +46,10 @@ export function DrawingViewer({ drawing, region = null, onClose }: DrawingViewer
       </ScreenFrame>
     </Overlay>
   );
+}
+
+function addSurroundings({ x, y, width, height }: Region): Region {
+  return { x: x - width / 4, y: y - height / 4, width: width * 1.5, height: height * 1.5 };
 }
 
 const styles = StyleSheet.create({ viewport: { flex: 1, overflow: "hidden" } });

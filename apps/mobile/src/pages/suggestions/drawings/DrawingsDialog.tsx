@@ -5,13 +5,13 @@ import { formatDrawingRef } from "@hazroom/domain/suggestions/drawingLookup";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
+import { Column } from "../../../components/Column";
 import { Dialog } from "../../../components/Dialog";
 import { EmptyState } from "../../../components/EmptyState";
 import { Hint } from "../../../components/Hint";
 import { IconContainer } from "../../../components/IconContainer";
 import { ListItem } from "../../../components/ListItem";
 import { NoResults } from "../../../components/NoResults";
-import { RecordList } from "../../../components/RecordList";
 import { SearchField } from "../../../components/SearchField";
 import { usePrincipal } from "../../../hooks/usePrincipal";
 import { useSearch } from "../../../hooks/useSearch";
@@ -38,17 +38,8 @@ export function DrawingsDialog({ snapshot, onClose }: DrawingsDialogProps): Reac
   const [viewedDrawing, setViewedDrawing] = useState<Drawing | null>(null);
   const drawings = useMemo(() => [...snapshot.drawings].sort(compareDrawings), [snapshot.drawings]);
   const matches = useSearch(drawings, query, getSearchFields);
-  const addAction = hasPermission(usePrincipal(snapshot), "drawing.add") ? (
-    <Button
-      label={t("suggestions.drawings.add")}
-      icon="Add"
-      variant="primary"
-      size="large"
-      onPress={() => setIsAdding(true)}
-    />
-  ) : (
-    <Hint message={t("suggestions.drawings.facilitatorsOnly")} />
-  );
+  const canAdd = hasPermission(usePrincipal(snapshot), "drawing.add");
+  const isActive = snapshot.study.status === "active";
 
   function renderDrawing(drawing: Drawing): ReactNode {
     const addedAt = t("suggestions.drawings.addedAt", {
@@ -56,6 +47,7 @@ export function DrawingsDialog({ snapshot, onClose }: DrawingsDialogProps): Reac
     });
     return (
       <ListItem
+        key={drawing.id}
         variant="plain"
         leading={<IconContainer icon="DocumentText" />}
         title={formatDrawingRef(drawing)}
@@ -71,38 +63,48 @@ export function DrawingsDialog({ snapshot, onClose }: DrawingsDialogProps): Reac
     <Dialog
       title={t("suggestions.drawings.title")}
       subtitle={t("suggestions.drawings.message")}
-      isScrollable={false}
       onClose={onClose}
+      notice={isActive && !canAdd && <Hint message={t("suggestions.drawings.facilitatorsOnly")} />}
+      actions={
+        <>
+          <Button
+            label={t("common.close")}
+            variant="tonal"
+            size="large"
+            isFlexible
+            onPress={onClose}
+          />
+          {isActive && canAdd && (
+            <Button
+              label={t("suggestions.drawings.add")}
+              icon="Add"
+              variant="primary"
+              size="large"
+              isFlexible
+              onPress={() => setIsAdding(true)}
+            />
+          )}
+        </>
+      }
     >
-      <RecordList
-        label={t("suggestions.drawings.title")}
-        items={matches}
-        renderItem={renderDrawing}
-        isNested
-        toolbar={
-          drawings.length > 0 && (
-            <SearchField
-              label={t("suggestions.drawings.search")}
-              variant="inset"
-              value={query}
-              onChangeText={setQuery}
-            />
-          )
-        }
-        empty={
-          drawings.length > 0 ? (
-            <NoResults />
-          ) : (
-            <EmptyState
-              icon="DocumentText"
-              title={t("suggestions.drawings.emptyTitle")}
-              message={t("suggestions.drawings.emptyMessage")}
-              isPlain
-            />
-          )
-        }
-        action={snapshot.study.status === "active" && addAction}
-      />
+      {drawings.length > 1 && (
+        <SearchField
+          label={t("suggestions.drawings.search")}
+          variant="inset"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {drawings.length === 0 ? (
+        <EmptyState
+          icon="DocumentText"
+          title={t("suggestions.drawings.emptyTitle")}
+          message={t("suggestions.drawings.emptyMessage")}
+          isPlain
+        />
+      ) : (
+        <Column gap={0}>{matches.length > 0 ? matches.map(renderDrawing) : <NoResults />}</Column>
+      )}
       {viewedDrawing && (
         <DrawingViewer drawing={viewedDrawing} onClose={() => setViewedDrawing(null)} />
       )}

@@ -5,8 +5,9 @@ export type Size = { width: number; height: number };
 /** Where the whole drawing lies, relative to the viewport that clips it. */
 type DrawingFrame = Size & { left: number; top: number };
 
-/** The largest share of the viewport that the region takes, so that its connections stay in view. */
+/** The region leaves room for its connections, the more so in a wider viewport. */
 const MAX_REGION_SHARE = 0.8;
+const PREFERRED_REGION_WIDTH = 380;
 /** At more dp per pixel than this, a sheet only gets blurred. */
 const MAX_SCALE = 0.75;
 
@@ -22,8 +23,8 @@ export function cropToRegion(drawing: Size, region: Region | null, viewport: Siz
     viewport.width / drawing.width,
     viewport.height / drawing.height,
   ];
-  const regionScale =
-    MAX_REGION_SHARE * Math.min(widthScale / regionWidth, heightScale / regionHeight);
+  const regionShare = Math.min(MAX_REGION_SHARE, PREFERRED_REGION_WIDTH / viewport.width);
+  const regionScale = regionShare * Math.min(widthScale / regionWidth, heightScale / regionHeight);
   const scale = Math.max(Math.min(widthScale, heightScale), Math.min(regionScale, MAX_SCALE));
   const [width, height] = [drawing.width * scale, drawing.height * scale];
   return {

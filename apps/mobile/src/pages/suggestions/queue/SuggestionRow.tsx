@@ -65,9 +65,7 @@ export const SuggestionRow = memo(function SuggestionRow({
       {isInHistory && decidedAt !== null && (
         <Hint
           icon={state === "accepted" ? "TickCircle" : "CloseCircle"}
-          message={[formatDecider(suggestion), formatDateTime(decidedAt), rejectReason]
-            .filter(Boolean)
-            .join(" · ")}
+          message={`${formatDecider(suggestion)}\n${[formatDateTime(decidedAt), rejectReason].filter(Boolean).join(" · ")}`}
         />
       )}
     </ListItem>

@@ -13,6 +13,10 @@ import {
   type Table,
 } from "./table";
 
+/** The reader fills every cell up to the last used row and column, however few have a value. */
+const MAX_GRID_CELLS = 20_000_000;
+const FILLED_CELL_ADDRESS = /<c r="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
+
 /** Reads the one sheet that holds suggestions. */
 export async function readXlsxTable(bytes: Buffer): Promise<Table> {
   const tables = (await readSheets(bytes)).flatMap(({ sheet, data }) => {
@@ -60,10 +64,28 @@ async function verifyArchive(bytes: Buffer): Promise<void> {
       );
     }
     // yauzl fails the stream as soon as an entry inflates past its declared size.
-    let checksum = 0;
-    for await (const chunk of await archive.openReadStreamPromise(entry)) {
-      checksum = crc32(chunk as Buffer, checksum);
-    }
+    const { checksum, cellCount } = await scanEntry(await archive.openReadStreamPromise(entry));
     if (checksum !== entry.crc32) throw new Error(`${entry.fileName} fails its CRC-32 check`);
+    if (cellCount > MAX_GRID_CELLS) {
+      throw new DomainError(
+        "payload_too_large",
+        `${entry.fileName} spans ${cellCount} cells, which exceeds MAX_GRID_CELLS ${MAX_GRID_CELLS}`,
+      );
+    }
   }
+}
+
+/** `cellCount` is a lower bound. The worker's memory limit stops whatever it misses. */
+async function scanEntry(
+  chunks: AsyncIterable<Buffer>,
+): Promise<{ checksum: number; cellCount: number }> {
+  let [checksum, rowCount, columnCount] = [0, 0, 0];
+  for await (const chunk of chunks) {
+    checksum = crc32(chunk, checksum);
+    for (const [, letters = "", digits] of chunk.toString("latin1").matchAll(FILLED_CELL_ADDRESS)) {
+      rowCount = Math.max(rowCount, Number(digits));
+      columnCount = Math.max(columnCount, 26 ** (letters.length - 1));
+    }
+  }
+  return { checksum, cellCount: rowCount * columnCount };
 }
