@@ -3,7 +3,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescriptEslint from "typescript-eslint";
 
-const TEST_FILES = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
+const TEST_FILES = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**", "bench/**"];
 
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "**/.data/", "**/test-results/"]),
@@ -20,7 +20,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["{apps,packages,dev,bench}/**/*.{ts,tsx}"],
+    files: ["{apps,packages,dev}/**/*.{ts,tsx}"],
     ignores: [...TEST_FILES, "**/*.config.ts"],
     extends: [typescriptEslint.configs.recommendedTypeCheckedOnly],
     languageOptions: {

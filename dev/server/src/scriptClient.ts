@@ -52,7 +52,13 @@ export function createUploadForm(
 ): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.set(name, value);
-  form.set("file", new Blob([content as Uint8Array<ArrayBuffer>]), filename);
+  form.set(
+    "file",
+    new Blob([content as Uint8Array<ArrayBuffer>], {
+      type: filename.endsWith(".jpg") ? "image/jpeg" : "",
+    }),
+    filename,
+  );
   return form;
 }
 

@@ -25,6 +25,8 @@ export const reports = {
   kilobytes: "{{size}} kB",
   megabytes: "{{size}} MB",
   states: { requested: "Preparing", ready: "Ready", failed: "Failed", erased: "Erased" },
+  requested: "{{name}} requested",
+  requestedHint: "You will find it under “Exports of this study”.",
   preparing: "Preparing the {{name}}",
   preparingHint: "You can leave this screen. It will be here when it is ready.",
   errors: {

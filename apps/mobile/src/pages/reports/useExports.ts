@@ -34,7 +34,14 @@ export function useRequestExport(studyId: string): UseMutationResult<Export, Err
         format,
         timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ["exports", studyId] }),
+    onSuccess({ format }) {
+      const name = i18n.t(`reports.formats.${format}.name`);
+      showToast({
+        title: i18n.t("reports.requested", { name }),
+        message: i18n.t("reports.requestedHint"),
+      });
+      return queryClient.invalidateQueries({ queryKey: ["exports", studyId] });
+    },
     onError: (error) => showErrorToast(error, i18n.t("reports.requestFailed")),
   });
 }

@@ -8,7 +8,7 @@ export const VIEWER_HTML = `<!doctype html>
 <title>Study report</title>
 <link rel="stylesheet" href="../../pdf-viewer/pdf_viewer.css">
 <style>
-  body { margin: 0; background: #524646; color: #fff; font: 600 15px system-ui, sans-serif }
+  body { margin: 0; background: #857e78; color: #fff; font: 600 15px system-ui, sans-serif }
   #container { position: absolute; inset: 0; overflow: auto }
   .pdfViewer { padding: 4px 0 72px }
   nav { position: fixed; z-index: 9; bottom: 14px; left: 50%; translate: -50%; display: flex;
