@@ -19,25 +19,30 @@ type EntitlementInput = {
   now: Date;
 };
 
-/** A paid plan lapses to Basic limits when it is canceled, or `past_due` beyond the grace period. */
-export function computeEntitlement(input: EntitlementInput): Entitlement {
-  const { plan, subscriptionStatus, statusChangedAt } = input.subscription;
-  const graceEnd =
-    subscriptionStatus === "past_due" && plan !== "basic"
-      ? new Date(Date.parse(statusChangedAt) + GRACE_PERIOD_MS)
-      : null;
-  const isLapsed =
-    subscriptionStatus === "canceled" || (graceEnd !== null && input.now >= graceEnd);
-  const effectivePlan = isLapsed ? "basic" : plan;
+function getGraceEnd({ plan, subscriptionStatus, statusChangedAt }: Subscription): Date | null {
+  if (subscriptionStatus !== "past_due" || plan === "basic") return null;
+  return new Date(Date.parse(statusChangedAt) + GRACE_PERIOD_MS);
+}
 
+/** A paid plan lapses to Basic when it is canceled, or `past_due` beyond the grace period. */
+export function getEffectivePlan(subscription: Subscription, now: Date): Plan {
+  const graceEnd = getGraceEnd(subscription);
+  const isLapsed =
+    subscription.subscriptionStatus === "canceled" || (graceEnd !== null && now >= graceEnd);
+  return isLapsed ? "basic" : subscription.plan;
+}
+
+export function computeEntitlement(input: EntitlementInput): Entitlement {
+  const { subscription, studyCount, manageUrl, now } = input;
+  const effectivePlan = getEffectivePlan(subscription, now);
   return {
-    plan,
+    plan: subscription.plan,
     effectivePlan,
-    subscriptionStatus,
+    subscriptionStatus: subscription.subscriptionStatus,
     ...PLAN_LIMITS[effectivePlan],
-    studyCount: input.studyCount,
-    graceEndsAt: graceEnd?.toISOString() ?? null,
-    manageUrl: input.manageUrl,
+    studyCount,
+    graceEndsAt: getGraceEnd(subscription)?.toISOString() ?? null,
+    manageUrl,
   };
 }
 

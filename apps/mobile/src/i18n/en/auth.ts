@@ -76,7 +76,7 @@ export const auth = {
     subtitle: "One tap, and you’re in.",
     signInAs: "Signing in as",
     resetPassword: "Choose a new password",
-    openApp: "Open in the Hazroom app",
+    openApp: "Open in the app",
     otherUser:
       "{{name}} is signed in on this device and will be signed out. Their unsynced work is kept for them.",
   },

@@ -9,7 +9,7 @@ export const plan = {
   status: {
     free: "Free",
     active: "Active",
-    grace: "Payment overdue",
+    grace: "Overdue",
     unpaid: "Lapsed",
     canceled: "Cancelled",
     unconfirmed: "Not confirmed",
@@ -28,6 +28,7 @@ export const plan = {
   operatorMessage:
     "This Hazroom server has no billing page. To change the plan, give this workspace ID to whoever runs Hazroom for your company.",
   workspaceId: "Workspace ID",
+  compareShort: "Compare",
   compare: "Compare plans",
   current: "Current",
   features: {

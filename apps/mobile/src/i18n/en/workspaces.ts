@@ -1,8 +1,9 @@
 export const workspaces = {
   title: "Workspaces",
   signedInAs: "Signed in as {{email}}",
-  welcome: "Welcome, {{name}}",
-  welcomeMessage:
+  chooseTitle: "Choose a workspace",
+  firstTitle: "Set up your workspace",
+  firstMessage:
     "A workspace holds your team’s studies, members and plan. Create one, or ask a colleague to invite {{email}}.",
   yours: "Your workspaces",
   current: "Current",

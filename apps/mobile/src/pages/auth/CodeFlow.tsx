@@ -1,6 +1,7 @@
 import type { SignInResult } from "@hazroom/domain/schemas/account";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useHardwareBack } from "../../components/useHardwareBack";
 import { AuthLayout } from "./AuthLayout";
 import { CodeForm } from "./CodeForm";
 import type { CodeRequest } from "./codeRequest";
@@ -22,6 +23,7 @@ type CodeFlowProps = {
 export function CodeFlow({ start, onSignedIn, onCancel }: CodeFlowProps): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState<CodeFlowStart | { result: SignInResult }>(start);
+  useHardwareBack(true, () => onCancel("email" in start ? start.email : start.codeRequest.email));
 
   if ("result" in step) return <NewPasswordStep result={step.result} onSignedIn={onSignedIn} />;
 

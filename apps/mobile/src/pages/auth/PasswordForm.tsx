@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useFormikContext } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { object } from "yup";
 import { Button } from "../../components/Button";
 import { Column } from "../../components/Column";
@@ -71,7 +72,12 @@ export function PasswordForm({
         submitsOnEnter
       />
       <FormErrorNotice />
-      <FormSubmitButton label={submitLabel} trailingIcon="LoginCurve" size="large" />
+      <FormSubmitButton
+        label={submitLabel}
+        trailingIcon="LoginCurve"
+        size="large"
+        style={styles.submit}
+      />
       <Row gap={12}>
         <Column flex={1}>
           <Divider />
@@ -119,3 +125,5 @@ function MagicLinkButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({ submit: { justifyContent: "space-between" } });

@@ -2,12 +2,14 @@ import type { Membership } from "@hazroom/domain/schemas/workspace";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
 import { Hint } from "../../components/Hint";
 import { useMembers } from "../../hooks/useMembers";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { DividedList } from "../settings/DividedList";
+import { DividedList } from "../../components/DividedList";
 import { InviteButton } from "./InviteButton";
 import { MemberDialog } from "./MemberDialog";
 import { MemberRow } from "./MemberRow";
@@ -22,15 +24,17 @@ export function MembersCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin } = useWorkspace();
-  const { activeMembers } = useMembers();
+  const { activeMembers, isPending, error } = useMembers();
   const invitations = useSentInvitations();
   const [openMember, setOpenMember] = useState<Membership | null>(null);
+  const isAlone = !isPending && !error && activeMembers.length + invitations.length === 1;
 
   return (
     <Card
       title={t("members.title")}
       subtitle={t("members.engineersOnly")}
       action={isAdmin && <InviteButton />}
+      style={styles.growing}
     >
       <DividedList>
         {activeMembers.slice(0, MAX_MEMBER_ROWS).map((member) => (
@@ -40,6 +44,16 @@ export function MembersCard(): ReactElement {
           <SentInvitationRow key={invitation.id} invitation={invitation} variant="plain" />
         ))}
       </DividedList>
+      <View style={[styles.growing, styles.centered]}>
+        {isAlone && (
+          <EmptyState
+            icon="People"
+            title={t("members.aloneTitle")}
+            message={t("members.aloneMessage")}
+            isPlain
+          />
+        )}
+      </View>
       {!isAdmin && <Hint message={t("members.adminOnly")} />}
       <Button
         label={t("members.seeAll")}
@@ -50,3 +64,8 @@ export function MembersCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  centered: { justifyContent: "center" },
+});

@@ -12,6 +12,7 @@ import { SectionLabel } from "../../components/SectionLabel";
 import { useApiClient } from "../../hooks/useApiClient";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useStudies } from "../../hooks/useStudies";
+import { getOpenRecommendationsQueryOptions } from "../../services/recommendations";
 
 type OwnedRecommendationsProps = { member: Membership; onNavigate: () => void };
 
@@ -25,15 +26,7 @@ export function OwnedRecommendations({
   const openRecord = useOpenRecord();
   const { workspaceId, userId } = member;
   const { data: studies } = useStudies(workspaceId);
-  const query = useQuery({
-    queryKey: ["ownedRecommendations", userId, workspaceId],
-    queryFn: () =>
-      apiClient.get<{ recommendations: Recommendation[] }>(
-        `/workspaces/${workspaceId}/recommendations`,
-        { params: { ownerId: userId } },
-      ),
-    gcTime: 0,
-  });
+  const query = useQuery(getOpenRecommendationsQueryOptions(apiClient, workspaceId, userId));
 
   function openRecommendation({ studyId, id }: Recommendation): void {
     onNavigate();
@@ -42,7 +35,7 @@ export function OwnedRecommendations({
 
   return (
     <QueryState query={query}>
-      {({ recommendations }) =>
+      {(recommendations) =>
         recommendations.length === 0 ? (
           <Hint icon="TaskSquare" message={t("members.deactivate.noneOwned")} />
         ) : (

@@ -7,7 +7,7 @@ import { Hint } from "../../components/Hint";
 import { showErrorToast } from "../../components/toast";
 import { useDependencies } from "../../hooks/useDependencies";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { CopyableValue } from "../settings/CopyableValue";
+import { CopyableValue } from "../../components/CopyableValue";
 
 export function ManageSubscriptionButton(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Column } from "../../components/Column";
 import { ProgressRing } from "../../components/ProgressRing";
@@ -21,7 +23,7 @@ const BADGE_BY_STATE = {
 } as const;
 
 /** The plan, its status and the study count against its limit. */
-export function PlanCard({ children }: { children?: ReactNode }): ReactElement {
+export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const entitlement = useEntitlement();
@@ -31,7 +33,7 @@ export function PlanCard({ children }: { children?: ReactNode }): ReactElement {
     studyLimit === null
       ? {
           progress: 0,
-          label: String(studyCount),
+          label: `${studyCount}/∞`,
           accessibilityLabel: t("plan.unlimitedUsage", { count: studyCount }),
         }
       : {
@@ -40,8 +42,25 @@ export function PlanCard({ children }: { children?: ReactNode }): ReactElement {
           accessibilityLabel: t("plan.usage", { used: studyCount, count: studyLimit }),
         };
 
+  const actions = (
+    <Row isWrapping>
+      <View style={styles.action}>
+        <ManageSubscriptionButton />
+      </View>
+      {onCompare && (
+        <Button
+          label={t("plan.compareShort")}
+          accessibilityLabel={t("plan.compare")}
+          variant="tonal"
+          style={styles.action}
+          onPress={onCompare}
+        />
+      )}
+    </Row>
+  );
+
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap={isCompact ? 16 : 24}>
         <Column gap={4} align="center">
           <ProgressRing size={isCompact ? 92 : 124} {...usage} />
@@ -57,11 +76,15 @@ export function PlanCard({ children }: { children?: ReactNode }): ReactElement {
           <Text variant={isCompact ? "label" : "body"} color="onSurfaceVariant">
             {t(studyLimit === null ? "plan.unlimitedOwnership" : "plan.ownership")}
           </Text>
-          {!isCompact && <ManageSubscriptionButton />}
+          {!isCompact && actions}
         </Column>
       </Row>
-      {isCompact && <ManageSubscriptionButton />}
-      {children}
+      {isCompact && actions}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: "center" },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { useApiClient } from "../../hooks/useApiClient";
-import { CopyableValue } from "./CopyableValue";
+import { CopyableValue } from "../../components/CopyableValue";
 
 export type ApiKeySecret = { name: string; secret: string };
 

@@ -5,7 +5,8 @@ import { Card } from "../../components/Card";
 import { Hint } from "../../components/Hint";
 import { useOutboxCounts } from "../../hooks/useOutboxCounts";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { DividedList } from "./DividedList";
+import { DividedList } from "../../components/DividedList";
+import { RetainedCopyRows } from "../audit/RetainedCopyRows";
 import { ReportExportRow } from "./ReportExportRow";
 import { SettingsRow } from "./SettingsRow";
 
@@ -48,6 +49,7 @@ export function RecordsCard(): ReactElement {
           onPress={() => navigation.navigate("Verifier")}
         />
       </DividedList>
+      <RetainedCopyRows />
       {!isAdmin && <Hint message={t("settings.records.adminOnly")} />}
     </Card>
   );

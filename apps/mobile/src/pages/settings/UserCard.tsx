@@ -8,7 +8,7 @@ import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { useLayout } from "../../theme/useLayout";
 import { SignOutButton } from "../auth/SignOutButton";
-import { DividedList } from "./DividedList";
+import { DividedList } from "../../components/DividedList";
 import { SettingsRow } from "./SettingsRow";
 
 export function UserCard(): ReactElement {

@@ -2,6 +2,7 @@ import { TEXT_LIMITS } from "@hazroom/domain/limits";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { FormRadioGroup, FormTextField } from "../../components/form/fields";
 import { Form } from "../../components/form/Form";
@@ -17,13 +18,15 @@ type WorkspaceValues = { name: string; engineerAnswer: "yes" | "no" | null };
 
 const INITIAL_VALUES: WorkspaceValues = { name: "", engineerAnswer: null };
 
-export function NewWorkspaceCard(): ReactElement {
+/** A collapsible card starts as a button. Once it is open it stays open, so typing is never lost. */
+export function NewWorkspaceCard({ isCollapsible }: { isCollapsible: boolean }): ReactElement {
   const { t } = useTranslation();
   const { apiClient, generateId } = useDependencies();
   const refreshWorkspace = useRefreshWorkspace();
   const openWorkspace = useOpenWorkspace();
   // One id for every attempt, so that retrying after a lost response creates no second workspace.
   const [id] = useState(generateId);
+  const [isOpen, setIsOpen] = useState(!isCollapsible);
 
   async function submitWorkspace({ name, engineerAnswer }: WorkspaceValues): Promise<void> {
     await createWorkspace(apiClient, { id, name, isEngineer: engineerAnswer === "yes" });
@@ -31,6 +34,17 @@ export function NewWorkspaceCard(): ReactElement {
     openWorkspace(id);
   }
 
+  if (!isOpen) {
+    return (
+      <Button
+        label={t("workspaces.new")}
+        icon="Add"
+        variant="primary"
+        size="large"
+        onPress={() => setIsOpen(true)}
+      />
+    );
+  }
   return (
     <Card title={t("workspaces.new")} subtitle={t("workspaces.newHint")} gap={16}>
       <Form

@@ -1,81 +1,72 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Column } from "../../components/Column";
-import { HeroCard } from "../../components/HeroCard";
+import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
-import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
-import { SectionLabel } from "../../components/SectionLabel";
-import { Text } from "../../components/Text";
-import { useAccount } from "../../hooks/useAccount";
-import { useCurrentUser } from "../../hooks/useCurrentUser";
+import type { ScreenProps } from "../../domain/navigation";
+import { useApiClient } from "../../hooks/useApiClient";
+import { useSessionValue } from "../../hooks/useSessionValue";
 import { useAppSelector } from "../../redux/hooks";
+import { getAccountQueryOptions } from "../../services/accountQueries";
+import { AuthFrame } from "../auth/AuthFrame";
 import { SignOutButton } from "../auth/SignOutButton";
-import { CardColumns } from "../settings/CardColumns";
 import { OfflineBanner } from "../sync/OfflineBanner";
 import { NewWorkspaceCard } from "./NewWorkspaceCard";
-import { ReceivedInvitationRow } from "./ReceivedInvitationRow";
-import { WorkspaceRow } from "./WorkspaceRow";
+import { WorkspaceList } from "./WorkspaceList";
 
-export function WorkspacesScreen(): ReactElement {
+/** No socket event reaches a person who is not a member yet, so the picker polls for invitations. */
+const INVITATION_POLL_INTERVAL_MS = 5_000;
+
+export function WorkspacesScreen({
+  route,
+}: ScreenProps<"Workspaces" | "WorkspaceSetup">): ReactElement {
   const { t } = useTranslation();
-  const { email, displayName } = useCurrentUser();
-  const account = useAccount();
+  const apiClient = useApiClient();
   const currentId = useAppSelector((state) => state.auth.workspaceId);
+  const { data } = useQuery({
+    ...getAccountQueryOptions(apiClient),
+    staleTime: 0,
+    refetchInterval: INVITATION_POLL_INTERVAL_MS,
+  });
+  const account = useSessionValue(data ?? null, "account");
+  const { email } = account.user;
+  const hasChoices = account.workspaces.length + account.invitations.length > 0;
 
-  return (
-    <Screen
-      title={t("workspaces.title")}
-      subtitle={t("workspaces.signedInAs", { email })}
-      isScrollable
-    >
+  const content = (
+    <>
       <OfflineBanner />
-      <QueryState query={account}>
-        {({ workspaces, memberships, invitations }) => (
-          <CardColumns>
-            <>
-              {currentId !== null && workspaces.every(({ id }) => id !== currentId) && (
-                <Notice message={t("workspaces.accessLost")} />
-              )}
-              {workspaces.length === 0 && invitations.length === 0 && (
-                <HeroCard>
-                  <Text variant="headline" color="onNavigation">
-                    {t("workspaces.welcome", { name: displayName })}
-                  </Text>
-                  <Text color="onNavigation">{t("workspaces.welcomeMessage", { email })}</Text>
-                </HeroCard>
-              )}
-              {invitations.length > 0 && (
-                <Column gap={8}>
-                  <SectionLabel label={t("workspaces.invitations")} />
-                  {invitations.map((invitation) => (
-                    <ReceivedInvitationRow key={invitation.id} invitation={invitation} />
-                  ))}
-                </Column>
-              )}
-              {workspaces.length > 0 && (
-                <Column gap={8}>
-                  <SectionLabel label={t("workspaces.yours")} />
-                  {workspaces.map((workspace) => (
-                    <WorkspaceRow
-                      key={workspace.id}
-                      workspace={workspace}
-                      membership={memberships.find(
-                        ({ workspaceId }) => workspaceId === workspace.id,
-                      )}
-                      isCurrent={workspace.id === currentId}
-                    />
-                  ))}
-                </Column>
-              )}
-            </>
-            <>
-              <NewWorkspaceCard />
-              <SignOutButton variant="text" />
-            </>
-          </CardColumns>
-        )}
-      </QueryState>
-    </Screen>
+      {currentId !== null && account.workspaces.every(({ id }) => id !== currentId) && (
+        <Notice message={t("workspaces.accessLost")} />
+      )}
+      {hasChoices && (
+        <Card title={t("workspaces.yours")}>
+          <WorkspaceList account={account} currentId={currentId} />
+        </Card>
+      )}
+      <NewWorkspaceCard isCollapsible={hasChoices} />
+    </>
+  );
+
+  if (route.name === "Workspaces") {
+    return (
+      <Screen
+        title={t("workspaces.title")}
+        subtitle={t("workspaces.signedInAs", { email })}
+        isScrollable
+        maxWidth={720}
+      >
+        {content}
+      </Screen>
+    );
+  }
+  return (
+    <AuthFrame
+      title={t(hasChoices ? "workspaces.chooseTitle" : "workspaces.firstTitle")}
+      subtitle={t(hasChoices ? "workspaces.signedInAs" : "workspaces.firstMessage", { email })}
+    >
+      {content}
+      <SignOutButton variant="text" />
+    </AuthFrame>
   );
 }

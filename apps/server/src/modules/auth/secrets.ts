@@ -13,10 +13,10 @@ export const API_KEY_PREFIX = "hzk_";
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 export function generateSecret(prefix: string): string {
-  return prefix + randomBytes(32).toString("base64url");
+  return prefix + randomBytes(24).toString("hex");
 }
 
-/** A generated secret has 256 random bits, so a fast unsalted hash protects it. */
+/** A generated secret has 192 random bits, so a fast unsalted hash protects it. */
 export function hashSecret(secret: string): string {
   return createHash("sha256").update(secret).digest("hex");
 }

@@ -26,7 +26,7 @@ export function buildInvitationMail(
       `To accept, sign in or create an account as ${email}. You will join as:`,
     ],
     items: invitation.isEngineer ? [roleItem, engineerItem] : [roleItem],
-    action: { label: "Open the invitation", url: buildAppUrl(publicUrl, "workspaces") },
+    action: { label: "Open the invitation", url: buildAppUrl(publicUrl, "") },
     footnote: "If you weren’t expecting this invitation, you can ignore it.",
   };
 }
