@@ -1,11 +1,14 @@
 import { randomBytes } from "node:crypto";
+import { sql } from "kysely";
 import pg from "pg";
+import type { Database } from "../src/database/connection";
 import {
   dropDatabase,
   ensureDatabase,
   getLocalDatabaseUrl,
   replaceDatabaseName,
 } from "../src/database/provisioning";
+import { waitUntil } from "./waitUntil";
 
 export type TemporaryDatabase = { url: string; drop: () => Promise<void> };
 
@@ -18,14 +21,35 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   return { url, drop: () => dropDatabase(url) };
 }
 
-/** Ends every connection to one database, as a restart of PostgreSQL would. */
-export async function terminateConnections(databaseUrl: string): Promise<void> {
-  const client = new pg.Client(databaseUrl);
+/**
+ * Ends every connection to one database and refuses new ones until `whileUnavailable` resolves, as
+ * a restart of PostgreSQL would.
+ */
+export async function terminateConnections(
+  databaseUrl: string,
+  whileUnavailable?: () => Promise<unknown>,
+): Promise<void> {
+  const { database = "" } = new pg.Client(databaseUrl);
+  const alterDatabase = `ALTER DATABASE ${pg.escapeIdentifier(database)} ALLOW_CONNECTIONS`;
+  const client = new pg.Client(replaceDatabaseName(databaseUrl, "postgres"));
   await client.connect();
-  await client
-    .query(
+  try {
+    await client.query(`${alterDatabase} false`);
+    await client.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
-    )
-    .finally(() => client.end());
+       WHERE datname = $1 AND usename = current_user`,
+      [database],
+    );
+    await whileUnavailable?.();
+  } finally {
+    await client.query(`${alterDatabase} true`).finally(() => client.end());
+  }
+}
+
+/** Waits until a write is blocked by the lock of a log. */
+export async function waitForLockWaiter(database: Database): Promise<void> {
+  const waiters = sql`
+    SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%audit_logs%'`;
+  await waitUntil(async () => (await waiters.execute(database)).rows.length);
 }

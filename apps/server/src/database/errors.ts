@@ -26,7 +26,10 @@ export function isUniqueViolation(error: unknown): boolean {
 /** Whether the same request can succeed later, with no change to the server. */
 export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
   if (isStaleStatement(error)) return true;
-  if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(error.code ?? "");
+  if (error instanceof pg.DatabaseError) {
+    // A fatal error ends or refuses the session, whatever the statement was.
+    return error.severity === "FATAL" || TRANSIENT_SQLSTATE.test(error.code ?? "");
+  }
   return (
     NETWORK_SYSCALLS.includes(error.syscall ?? "") ||
     NETWORK_ERROR_CODES.includes(error.code ?? "") ||

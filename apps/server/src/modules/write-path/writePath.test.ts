@@ -12,7 +12,7 @@ import {
 import { createClosedSessionMutations } from "../../../test/registerFixtures";
 import { acceptSuggestion, addSuggestion } from "../../../test/suggestions/reviewFixtures";
 import { useTestServer } from "../../../test/testServer";
-import { waitUntil } from "../../../test/waitUntil";
+import { waitForLockWaiter } from "../../../test/temporaryDatabase";
 import type { LogHead } from "../../database/tables";
 import {
   createAuditKeys,
@@ -86,8 +86,6 @@ describe("appending", () => {
 
   it("shows a write that waited for the lock what the previous writer committed", async () => {
     const { admin, study } = await createStudyFixture(server);
-    const waitingBackends = sql`
-      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
     let waitingRequest: ReturnType<typeof sendMutations> | undefined;
 
     await writeStudy(
@@ -95,9 +93,7 @@ describe("appending", () => {
       { studyId: study.id, actor: OPERATOR_ACTOR },
       async (write) => {
         waitingRequest = sendMutations(admin, study.id, [createParkMutation()]);
-        await waitUntil(
-          async () => (await waitingBackends.execute(server.context.database)).rows.length,
-        );
+        await waitForLockWaiter(server.context.database);
         const record = { ...study, status: "archived" as const };
         write.append({ recordType: "study", action: "study.archived", record, previous: study });
       },
