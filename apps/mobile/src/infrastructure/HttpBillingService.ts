@@ -12,6 +12,7 @@ export function createHttpBillingService(apiClient: ApiClient): BillingService {
       try {
         const entitlement = await apiClient.get<Entitlement>(
           `/workspaces/${workspaceId}/entitlement`,
+          { expectedField: "effectivePlan" },
         );
         manageUrl = entitlement.manageUrl;
         return entitlement;

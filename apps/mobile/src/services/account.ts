@@ -7,11 +7,11 @@ import type {
 import type { ApiClient } from "../api/apiClient";
 
 export function fetchAccount(apiClient: ApiClient, token?: string): Promise<Account> {
-  return apiClient.get("/me", { token });
+  return apiClient.get("/me", { token, expectedField: "memberships" });
 }
 
 export function patchUser(apiClient: ApiClient, changes: UpdateUserBody): Promise<User> {
-  return apiClient.patch("/me", changes);
+  return apiClient.patch("/me", changes, { expectedField: "displayName" });
 }
 
 export function setPassword(

@@ -4,6 +4,7 @@ import type { ApiClient } from "../api/apiClient";
 export async function fetchApiKeys(apiClient: ApiClient, workspaceId: string): Promise<ApiKey[]> {
   const { apiKeys } = await apiClient.get<{ apiKeys: ApiKey[] }>(
     `/workspaces/${workspaceId}/api-keys`,
+    { expectedField: "apiKeys" },
   );
   return apiKeys;
 }
@@ -13,7 +14,9 @@ export function createApiKey(
   workspaceId: string,
   body: Required<CreateApiKeyBody>,
 ): Promise<CreatedApiKey> {
-  return apiClient.post(`/workspaces/${workspaceId}/api-keys`, body);
+  return apiClient.post(`/workspaces/${workspaceId}/api-keys`, body, {
+    expectedField: "createdBy",
+  });
 }
 
 export function revokeApiKey(apiClient: ApiClient, apiKeyId: string): Promise<void> {

@@ -11,6 +11,7 @@ export async function fetchInvitations(
 ): Promise<Invitation[]> {
   const { invitations } = await apiClient.get<{ invitations: Invitation[] }>(
     `/workspaces/${workspaceId}/invitations`,
+    { expectedField: "invitations" },
   );
   return invitations;
 }
@@ -20,11 +21,15 @@ export function createInvitation(
   workspaceId: string,
   body: Required<CreateInvitationBody>,
 ): Promise<Invitation> {
-  return apiClient.post(`/workspaces/${workspaceId}/invitations`, body);
+  return apiClient.post(`/workspaces/${workspaceId}/invitations`, body, {
+    expectedField: "invitedBy",
+  });
 }
 
 export function acceptInvitation(apiClient: ApiClient, invitationId: string): Promise<Membership> {
-  return apiClient.post(`/invitations/${invitationId}/accept`);
+  return apiClient.post(`/invitations/${invitationId}/accept`, undefined, {
+    expectedField: "workspaceId",
+  });
 }
 
 export function revokeInvitation(apiClient: ApiClient, invitationId: string): Promise<void> {

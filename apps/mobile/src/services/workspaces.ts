@@ -10,7 +10,7 @@ export function createWorkspace(
   apiClient: ApiClient,
   body: Required<CreateWorkspaceBody>,
 ): Promise<Workspace> {
-  return apiClient.post("/workspaces", body);
+  return apiClient.post("/workspaces", body, { expectedField: "plan" });
 }
 
 export async function fetchMembers(
@@ -19,6 +19,7 @@ export async function fetchMembers(
 ): Promise<Membership[]> {
   const { members } = await apiClient.get<{ members: Membership[] }>(
     `/workspaces/${workspaceId}/members`,
+    { expectedField: "members" },
   );
   return members;
 }
@@ -28,5 +29,5 @@ export function updateMembership(
   membershipId: string,
   changes: UpdateMembershipBody,
 ): Promise<Membership> {
-  return apiClient.patch(`/memberships/${membershipId}`, changes);
+  return apiClient.patch(`/memberships/${membershipId}`, changes, { expectedField: "isEngineer" });
 }

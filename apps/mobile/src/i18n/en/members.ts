@@ -56,6 +56,8 @@ export const members = {
     done: "{{name}} was deactivated",
     owned_one: "{{count}} open recommendation will need a new owner",
     owned_other: "{{count}} open recommendations will need a new owner",
+    adminHint:
+      "Pending invitations from this admin are revoked. API keys belong to the workspace, so review them in Settings.",
     noneOwned: "No open recommendation needs a new owner.",
   },
   reactivate: {
@@ -69,6 +71,7 @@ export const members = {
     title: "Leave {{workspace}}?",
     message:
       "You lose access to its studies until an admin adds you back. Your name stays on everything you recorded, and the subscription stays with the workspace.",
+    adminHint: "Invitations you sent that are still pending are revoked.",
     lastMember: "You’re the last member. Nobody will be able to open its studies or add you back.",
     unsynced_one:
       "{{count}} item on this device hasn’t synced. Anything for this workspace will be refused once you leave.",

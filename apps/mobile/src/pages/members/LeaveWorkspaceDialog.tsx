@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
 import { useMembers } from "../../hooks/useMembers";
 import { useOutboxCounts } from "../../hooks/useOutboxCounts";
@@ -16,7 +17,7 @@ export function LeaveWorkspaceDialog({ onClose }: { onClose: () => void }): Reac
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { workspace, membership } = useWorkspace();
+  const { workspace, membership, isAdmin } = useWorkspace();
   const { activeMembers, isPending } = useMembers();
   const { unsyncedCount } = useOutboxCounts();
   const updateMembership = useUpdateMembership(membership.id);
@@ -54,6 +55,7 @@ export function LeaveWorkspaceDialog({ onClose }: { onClose: () => void }): Reac
       {unsyncedCount > 0 && (
         <Notice icon="Clock" message={t("members.leave.unsynced", { count: unsyncedCount })} />
       )}
+      {isAdmin && <Hint message={t("members.leave.adminHint")} />}
       <OwnedRecommendations member={membership} onNavigate={onClose} />
     </ConfirmDialog>
   );

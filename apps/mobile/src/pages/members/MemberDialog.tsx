@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { Hint } from "../../components/Hint";
 import { showToast } from "../../components/toast";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatRights } from "./formatRights";
@@ -64,6 +65,7 @@ export function MemberDialog({ member, onClose }: MemberDialogProps): ReactEleme
       onConfirm={deactivateMember}
       onClose={onClose}
     >
+      {member.role === "admin" && <Hint message={t("members.deactivate.adminHint")} />}
       <OwnedRecommendations member={member} onNavigate={onClose} />
     </ConfirmDialog>
   );

@@ -31,12 +31,3 @@ export function listActiveApiKeys(database: Database, workspaceId: string): Prom
     .orderBy("createdAt")
     .execute();
 }
-
-export function listWorkspacesWithApiKeys(database: Database): Promise<{ workspaceId: string }[]> {
-  return database
-    .selectFrom("api_keys")
-    .select("workspaceId")
-    .distinct()
-    .where("revokedAt", "is", null)
-    .execute();
-}

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { ApiKey, CreateApiKeyBody, CreatedApiKey } from "@hazroom/domain/schemas/workspace";
 import type { ServerContext } from "../../context";
-import { type MemberActor, OPERATOR_ACTOR } from "../access/actor";
+import type { MemberActor } from "../access/actor";
 import { API_KEY_PREFIX, generateSecret, hashSecret } from "../auth/secrets";
 import { assertAdmin } from "../memberships/assertAdmin";
 import { type WorkspaceWrite, writeWorkspace } from "../write-path/writeWorkspace";
-import { getApiKey, listActiveApiKeys, listWorkspacesWithApiKeys } from "./repository";
+import { getApiKey, listActiveApiKeys } from "./repository";
 
 export function listApiKeys(context: ServerContext, workspaceId: string): Promise<ApiKey[]> {
   return listActiveApiKeys(context.database, workspaceId);
@@ -62,17 +62,6 @@ export async function revokeWorkspaceApiKeys(
   const apiKeys = await listActiveApiKeys(write.transaction, workspaceId);
   for (const apiKey of apiKeys) appendRevocation(write, apiKey);
   return apiKeys.length;
-}
-
-/** Revokes the keys of every workspace as the operator. Returns the number of keys revoked. */
-export async function revokeAllApiKeys(context: ServerContext): Promise<number> {
-  let revokedCount = 0;
-  for (const { workspaceId } of await listWorkspacesWithApiKeys(context.database)) {
-    revokedCount += await writeWorkspace(context, { workspaceId, actor: OPERATOR_ACTOR }, (write) =>
-      revokeWorkspaceApiKeys(write, workspaceId),
-    );
-  }
-  return revokedCount;
 }
 
 function appendRevocation(write: WorkspaceWrite, previous: ApiKey): void {

@@ -1,4 +1,6 @@
-import { expect, it } from "vitest";
+import { randomUUID } from "node:crypto";
+import { Command } from "commander";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { getBody } from "../../../test/apiClient";
 import {
   addMember,
@@ -9,6 +11,7 @@ import {
 } from "../../../test/fixtures";
 import { advanceClock } from "../../../test/signIn";
 import { useTestServer } from "../../../test/testServer";
+import { registerSetPlanCommand } from "../../cli/setPlan";
 import { setSubscription } from "./service";
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -84,4 +87,41 @@ it("blocks new studies and exports after a lapse, and nothing in an existing stu
     { status: "applied" },
   ]);
   expect((await admin.get(`/studies/${study.id}/audit-events`)).body.events).toHaveLength(2);
+});
+
+describe("admin set-plan", () => {
+  async function runSetPlan(...commandArguments: string[]) {
+    for (const [name, value] of Object.entries(server.environment)) vi.stubEnv(name, value);
+    const log = vi.spyOn(console, "log").mockImplementation(() => {});
+    onTestFinished(() => {
+      vi.unstubAllEnvs();
+      log.mockRestore();
+    });
+    const program = new Command().exitOverride();
+    registerSetPlanCommand(program);
+    await program.parseAsync(["set-plan", ...commandArguments], { from: "user" });
+  }
+
+  it("sets the plan, and counts the grace period from the given time", async () => {
+    const { admin, workspaceId } = await createStudyFixture(server);
+
+    await runSetPlan(
+      workspaceId,
+      "professional",
+      "--status=past_due",
+      "--status-changed-at=2020-01-01T01:00:00+01:00",
+    );
+
+    expect((await admin.get(`/workspaces/${workspaceId}/entitlement`)).body).toMatchObject({
+      plan: "professional",
+      graceEndsAt: "2020-01-15T00:00:00.000Z",
+    });
+  });
+
+  it("refuses a malformed or unknown workspaceId", async () => {
+    await expect(runSetPlan("northmere", "team")).rejects.toMatchObject({
+      code: "validation_failed",
+    });
+    await expect(runSetPlan(randomUUID(), "team")).rejects.toMatchObject({ code: "not_found" });
+  });
 });

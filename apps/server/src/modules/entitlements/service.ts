@@ -36,11 +36,13 @@ export async function getMemberEntitlement(
 }
 
 /** Repeating an update changes nothing; in particular it does not restart a grace period. */
-export function setSubscription(
+export async function setSubscription(
   context: ServerContext,
   workspaceId: string,
   update: SubscriptionUpdate,
 ): Promise<Workspace> {
+  // Without this check a mistyped id would be reported as a missing log.
+  await getWorkspace(context.database, workspaceId);
   return writeWorkspace(context, { workspaceId, actor: OPERATOR_ACTOR }, async (write) => {
     const previous = await getWorkspace(write.transaction, workspaceId);
     const isStatusUnchanged = previous.subscriptionStatus === update.subscriptionStatus;

@@ -1,6 +1,6 @@
 import type { Invitation } from "@hazroom/domain/schemas/workspace";
 import type { WorkspaceWrite } from "../write-path/writeWorkspace";
-import { listPendingInvitations } from "./repository";
+import { listPendingInvitations, type WorkspaceInvitationFilter } from "./repository";
 
 /** Ends a pending invitation and erases its address, which nothing needs afterwards. */
 export function closeInvitation(
@@ -22,7 +22,7 @@ export function closeInvitation(
 
 export async function revokePendingInvitations(
   write: WorkspaceWrite,
-  filter: { workspaceId: string; email?: string },
+  filter: WorkspaceInvitationFilter,
 ): Promise<void> {
   for (const invitation of await listPendingInvitations(write.transaction, filter)) {
     closeInvitation(write, invitation, "revoked");

@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from "kysely";
 import type { Database } from "../../database/connection";
 import type { Tables } from "../../database/tables";
 
-type InvitationFilter = { workspaceId: string; email?: string } | { email: string };
+export type WorkspaceInvitationFilter = { workspaceId: string; email?: string; invitedBy?: string };
 
 function selectInvitations(
   database: Database,
@@ -24,7 +24,7 @@ export function getInvitation(database: Database, invitationId: string): Promise
 
 export function listPendingInvitations(
   database: Database,
-  filter: InvitationFilter,
+  filter: WorkspaceInvitationFilter | { email: string },
 ): Promise<Invitation[]> {
   return selectInvitations(database)
     .where((builder) => builder.and({ ...filter, state: "pending" }))

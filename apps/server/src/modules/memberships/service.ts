@@ -105,9 +105,12 @@ export async function changeMembership(
   }
   write.append({ recordType: "membership", action: "membership.updated", record, previous });
 
-  // Once the last member has left, nobody could withdraw an invitation or an API key.
+  // Otherwise a former admin could return through an invitation to a second address of theirs.
+  if (!record.active || record.role !== "admin") {
+    await revokePendingInvitations(write, { workspaceId, invitedBy: record.userId });
+  }
+  // Once the last member has left, nobody could revoke an API key.
   if (!record.active && memberships.every(({ id, active }) => id === record.id || !active)) {
-    await revokePendingInvitations(write, { workspaceId });
     await revokeWorkspaceApiKeys(write, workspaceId);
   }
   return record;
