@@ -67,6 +67,22 @@ export function createImage(width = 60, height = 40) {
   return sharp({ create: { width, height, channels: 3, background: "white" } });
 }
 
+/** Returns a PDF with one page for each content stream. pdf.js rebuilds the missing xref table. */
+export function createPdf(mediaBox: string, ...contents: string[]): Buffer {
+  const resources = "<< /Font << /F << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >> >>";
+  const kids = contents.map((_, index) => `${3 + 2 * index} 0 R`).join(" ");
+  const objects = [
+    "<< /Type /Catalog /Pages 2 0 R >>",
+    `<< /Type /Pages /Count ${contents.length} /Kids [${kids}] /MediaBox [${mediaBox}] >>`,
+    ...contents.flatMap((content, index) => [
+      `<< /Type /Page /Parent 2 0 R /Resources ${resources} /Contents ${4 + 2 * index} 0 R >>`,
+      `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+    ]),
+  ];
+  const body = objects.map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`).join("");
+  return Buffer.from(`%PDF-1.4\n${body}trailer\n<< /Root 1 0 R >>\n%%EOF`);
+}
+
 export async function postDrawing(
   client: ApiClient,
   studyId: string,

@@ -4,26 +4,10 @@ import sharp from "sharp";
 import { expect, it } from "vitest";
 import { getBody } from "../../../test/apiClient";
 import { addMember, createApiKey, createStudyFixture, listEvents } from "../../../test/fixtures";
-import { createImage, postDrawing } from "../../../test/suggestions/reviewFixtures";
+import { createImage, createPdf, postDrawing } from "../../../test/suggestions/reviewFixtures";
 import { useTestServer } from "../../../test/testServer";
 
 const server = useTestServer();
-
-/** Returns a PDF with one page for each content stream. pdf.js rebuilds the missing xref table. */
-function createPdf(mediaBox: string, ...contents: string[]): Buffer {
-  const resources = "<< /Font << /F << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >> >>";
-  const kids = contents.map((_, index) => `${3 + 2 * index} 0 R`).join(" ");
-  const objects = [
-    "<< /Type /Catalog /Pages 2 0 R >>",
-    `<< /Type /Pages /Count ${contents.length} /Kids [${kids}] /MediaBox [${mediaBox}] >>`,
-    ...contents.flatMap((content, index) => [
-      `<< /Type /Page /Parent 2 0 R /Resources ${resources} /Contents ${4 + 2 * index} 0 R >>`,
-      `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
-    ]),
-  ];
-  const body = objects.map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`).join("");
-  return Buffer.from(`%PDF-1.4\n${body}trailer\n<< /Root 1 0 R >>\n%%EOF`);
-}
 
 async function uploadAndDownload(content: Buffer, fields = {}) {
   const { admin, study } = await createStudyFixture(server);
