@@ -96,7 +96,7 @@ export const photos = {
     withdrawReason: "Reason for withdrawal",
     redactReason: "Reason for redaction",
     sources: { camera: "Camera", library: "Library" },
-    timeUnknown: "The file doesn’t say when it was taken.",
+    timeUnknown: "When it was taken isn’t known.",
     evidenceFor: "Evidence for",
     fullSize: {
       loading: "Loading the full-size photo",

@@ -22,20 +22,22 @@ export function PhotoCaptureProvider({ studyId, children }: PhotoCaptureProvider
     ({ drafts }) => drafts[failuresKey] as ImportFailure[] | undefined,
   );
 
+  const isDismissed = step.name === "dismissed";
   const photoCapture = useMemo<PhotoCapture>(
     () => ({
       takePhoto: () => void startCapture("camera"),
       chooseFromLibrary: () => void startCapture("library"),
+      isDismissed,
       reviewDrafts: () => setStep({ name: "review" }),
     }),
-    [startCapture, setStep],
+    [startCapture, isDismissed, setStep],
   );
 
   const dismissDialog = (): void => setStep({ name: "dismissed" });
   const clearFailures = (): void => void services.removeDraft(failuresKey);
 
   function renderDialog(): ReactNode {
-    if (step.name === "dismissed") return null;
+    if (isDismissed) return null;
     if (step.name === "import") return <ImportProgressDialog {...step.progress} />;
     if (step.name === "permission") {
       return (

@@ -38,7 +38,7 @@ export function PhotosScreen({
   const { sizeClass, isCompact } = useLayout();
   const userId = useCurrentUser().id;
   const today = useToday();
-  const { reviewDrafts } = usePhotoCapture();
+  const { isDismissed, reviewDrafts } = usePhotoCapture();
   const gallery = useGallery(snapshot);
   const { filter, updateFilter, visiblePhotos, withdrawnCount } = gallery;
   const { workspaceId, status } = snapshot.study;
@@ -97,7 +97,7 @@ export function PhotosScreen({
 
   return (
     <Column flex={1}>
-      <UnsavedPhotosNotice studyIds={[studyId]} onReview={reviewDrafts} />
+      {isDismissed && <UnsavedPhotosNotice studyIds={[studyId]} onReview={reviewDrafts} />}
       <RecordList
         label={t("photos.title")}
         items={items}

@@ -7,7 +7,6 @@ export type PhotoFormValues = { caption: string; node: string | null; equipmentT
 
 export const PHOTO_FORM_SCHEMA = object({
   caption: createOptionalTextSchema(TEXT_LIMITS.medium),
-  node: createOptionalTextSchema(TEXT_LIMITS.short),
   equipmentTag: createOptionalTextSchema(TEXT_LIMITS.short),
 });
 

@@ -3,7 +3,8 @@ import { createContext, use } from "react";
 export type PhotoCapture = {
   takePhoto: () => void;
   chooseFromLibrary: () => void;
-  /** Reopens the sheet for drafts that were left unsaved. */
+  /** True while the user has dismissed the sheet, which may have left drafts unsaved. */
+  isDismissed: boolean;
   reviewDrafts: () => void;
 };
 

@@ -45,8 +45,9 @@ export async function decodePhoto(filePath: string): Promise<DecodedPhoto> {
     .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
       fit: "inside",
       withoutEnlargement: true,
+      kernel: "linear",
     })
-    .jpeg({ quality: 75 })
+    .jpeg({ quality: 75, optimiseCoding: false })
     .toBuffer()
     .catch(throwInvalidImageError);
   return { width, height, thumbnail };

@@ -63,6 +63,7 @@ export async function addPhotoDraft(
   await services.saveDraft(DRAFT_KEYS.photo(draft.id), draft).catch(services.reportError);
 }
 
+/** A file keeps the first reason reported for it. */
 export async function addImportFailure(
   { getDrafts, saveDraft, reportError }: CaptureServices,
   studyId: string,
@@ -70,6 +71,7 @@ export async function addImportFailure(
 ): Promise<void> {
   const key = DRAFT_KEYS.failures(studyId);
   const failures = (getDrafts()[key] as ImportFailure[] | undefined) ?? [];
+  if (failures.some(({ fileName }) => fileName === failure.fileName)) return;
   await saveDraft(key, [...failures, failure]).catch(reportError);
 }
 

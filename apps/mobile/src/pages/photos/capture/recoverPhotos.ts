@@ -37,9 +37,10 @@ async function resumeCapture(services: CaptureServices, capture: PendingCapture)
 
   const storedIds = new Set((await listStoredPhotos(services)).map(({ id }) => id));
   for (const { photoId, ...reference } of capture.images) {
-    if (hasDraftOrItem(services, photoId)) continue;
     const image = photoPicker.reopenImage(reference);
-    if (image !== null) {
+    if (hasDraftOrItem(services, photoId)) {
+      image?.release();
+    } else if (image !== null) {
       await importImage(services, capture, { ...image, photoId });
     } else if (!storedIds.has(photoId)) {
       const failure = { fileName: reference.fileName, reason: "interrupted" } as const;
