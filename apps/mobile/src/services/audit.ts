@@ -27,11 +27,15 @@ export function fetchEvents(
   params: AuditEventQuery,
   signal?: AbortSignal,
 ): Promise<EventPage> {
-  return apiClient.get(`${getLogPath(log)}/audit-events`, { params, signal });
+  return apiClient.get(`${getLogPath(log)}/audit-events`, {
+    params,
+    signal,
+    expectedField: "events",
+  });
 }
 
 export function fetchAuditSummary(apiClient: ApiClient, log: LogReference): Promise<AuditSummary> {
-  return apiClient.get(`${getLogPath(log)}/audit-summary`);
+  return apiClient.get(`${getLogPath(log)}/audit-summary`, { expectedField: "actions" });
 }
 
 export function fetchCheckpoint(
@@ -39,7 +43,10 @@ export function fetchCheckpoint(
   log: LogReference,
   params: AuditCheckpointQuery,
 ): Promise<AuditCheckpoint> {
-  return apiClient.get(`${getLogPath(log)}/audit-checkpoint`, { params });
+  return apiClient.get(`${getLogPath(log)}/audit-checkpoint`, {
+    params,
+    expectedField: "checkpoint",
+  });
 }
 
 export function requestVerification(
@@ -47,7 +54,11 @@ export function requestVerification(
   studyId: string,
   id: string,
 ): Promise<Verification> {
-  return apiClient.post(`/studies/${studyId}/audit-verifications`, { id });
+  return apiClient.post(
+    `/studies/${studyId}/audit-verifications`,
+    { id },
+    { expectedField: "failures" },
+  );
 }
 
 export function fetchVerification(
@@ -55,7 +66,7 @@ export function fetchVerification(
   id: string,
   signal: AbortSignal,
 ): Promise<Verification> {
-  return apiClient.get(`/audit-verifications/${id}`, { signal });
+  return apiClient.get(`/audit-verifications/${id}`, { signal, expectedField: "failures" });
 }
 
 export function createSignOff(
@@ -63,5 +74,5 @@ export function createSignOff(
   studyId: string,
   request: SignOffRequest,
 ): Promise<SignOff> {
-  return apiClient.post(`/studies/${studyId}/sign-offs`, request);
+  return apiClient.post(`/studies/${studyId}/sign-offs`, request, { expectedField: "signedAt" });
 }

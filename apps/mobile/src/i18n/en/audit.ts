@@ -142,9 +142,9 @@ export const audit = {
   review: "Review",
   discrepancy: {
     details: "Details",
-    onRecord_one: "1 discrepancy on record.",
-    onRecord_other: "{{count}} discrepancies on record.",
-    onRecordMessage: "Part of an earlier signed history was lost or replaced.",
+    onRecord_one: "1 discrepancy on record",
+    onRecord_other: "{{count}} discrepancies on record",
+    onRecordMessage: "Signed history was lost or replaced.",
     listTitle: "Discrepancies",
     explanation:
       "The server once signed a history that it no longer has. Restoring an older backup causes this, and so does tampering. Ask whoever runs the server which it was.",

@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from "kysely";
 import type { Transaction } from "../../database/connection";
 
 /** A batch is processed without yielding, so this bounds the delay to other requests. */
-const BATCH_ROW_COUNT = 200;
+const BATCH_ROW_COUNT = 100;
 
 /**
  * Yields the rows of `query` in batches. Unlike keyset paging, a cursor assumes nothing about the

@@ -7,7 +7,7 @@ import { Dialog } from "../../../components/Dialog";
 import { Notice } from "../../../components/Notice";
 import { describeFailure } from "./describeFailure";
 
-const MAX_INLINE_FAILURES = 2;
+const MAX_INLINE_FAILURES = 3;
 
 function renderFailure(failure: VerificationFailure, index: number): ReactNode {
   return <Notice key={index} tone="error" message={describeFailure(failure)} />;

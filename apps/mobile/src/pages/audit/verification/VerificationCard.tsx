@@ -64,12 +64,13 @@ export function VerificationCard({ studyId }: { studyId: string }): ReactNode {
   const { t } = useTranslation();
   const verification = useStudyVerification(studyId);
   const { result, progress, error, startVerification } = verification;
+  const verdict = getVerdict(verification);
   const [isCheckpointOpen, setIsCheckpointOpen] = useState(false);
 
   return (
     <Card>
-      <Verdict {...getVerdict(verification)} />
-      {result && !progress && <FailureList failures={result.failures} />}
+      <Verdict {...verdict} />
+      {result && verdict.state === "failed" && <FailureList failures={result.failures} />}
       {error && (
         <Notice title={t("audit.verification.incomplete")} message={getErrorMessage(error)} />
       )}

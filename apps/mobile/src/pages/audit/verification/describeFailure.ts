@@ -3,8 +3,8 @@ import { i18n } from "../../../i18n/i18n";
 import { getRecordName } from "../events/describeEvent";
 import { listFieldLabels } from "../events/recordFields";
 
-export function getFailureTitle([firstFailure]: readonly VerificationFailure[]): string {
-  const sequence = firstFailure?.sequence;
+export function getFailureTitle(failures: readonly VerificationFailure[]): string {
+  const sequence = failures.find((failure) => failure.sequence !== undefined)?.sequence;
   return sequence === undefined
     ? i18n.t("audit.verification.failed")
     : i18n.t("audit.verification.failedAt", { sequence });
