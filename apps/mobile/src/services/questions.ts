@@ -12,7 +12,10 @@ export function getOpenQuestionsQueryOptions(
     queryKey: ["openQuestions", workspaceId],
     async queryFn() {
       const path = `/workspaces/${workspaceId}/questions`;
-      return (await apiClient.get<{ questions: ParkedQuestion[] }>(path)).questions;
+      const body = await apiClient.get<{ questions: ParkedQuestion[] }>(path, {
+        expectedField: "questions",
+      });
+      return body.questions;
     },
   };
 }

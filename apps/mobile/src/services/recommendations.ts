@@ -15,7 +15,7 @@ export function getOpenRecommendationsQueryOptions(
     async queryFn() {
       const body = await apiClient.get<{ recommendations: Recommendation[] }>(
         `/workspaces/${workspaceId}/recommendations`,
-        { params: { ownerId } },
+        { params: { ownerId }, expectedField: "recommendations" },
       );
       return body.recommendations;
     },

@@ -1,5 +1,5 @@
 export const records = {
-  searchPlaceholder: "Search text, number or tag",
+  searchPlaceholder: "Text, number or tag",
   filters: "Filters",
   clearFilters: "Clear filters",
   notSynced: "Not synced",

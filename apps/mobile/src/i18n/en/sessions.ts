@@ -1,7 +1,7 @@
 export const sessions = {
   title: "Sessions",
   search: "Search sessions",
-  searchPlaceholder: "Search by date, node or person",
+  searchPlaceholder: "Date, node or person",
   unnumbered: "New session",
   start: "Start session",
   startRestricted: "A chair, a scribe or an admin starts sessions.",
@@ -82,7 +82,7 @@ export const sessions = {
       scribe_missing: "a scribe",
     },
     title: "Close this session?",
-    subtitle: "Check who was in the room. The register can’t be changed afterwards.",
+    subtitle: "Check who was in the room. This can’t be undone.",
     presentCount: "Present · {{count}}",
     registerChanged: "Someone changed the register while you were checking it.",
     showChanges: "Show the new register",

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
-import { ListDetailLayout } from "../../components/ListDetailLayout";
 import { NoResults } from "../../components/NoResults";
 import { RecordList } from "../../components/RecordList";
 import { ScrollArea } from "../../components/ScrollArea";
@@ -12,6 +11,7 @@ import { useToday } from "../../hooks/useToday";
 import { useLayout } from "../../theme/useLayout";
 import { FilterToolbar } from "../records/FilterToolbar";
 import { NodeFilterChip } from "../records/NodeFilterChip";
+import { RecordPanes } from "../records/RecordPanes";
 import { QuestionDetail } from "./QuestionDetail";
 import { QuestionRow } from "./QuestionRow";
 import { QuestionSheet } from "./QuestionSheet";
@@ -98,9 +98,10 @@ export function QuestionsScreen({ snapshot, selectedId, onSelect }: StudyTabProp
           </EmptyState>
         </ScrollArea>
       ) : (
-        <ListDetailLayout
-          isDetailOpen={question?.id === selectedId}
-          onCloseDetail={() => onSelect(undefined)}
+        <RecordPanes
+          detailId={question?.id}
+          selectedId={selectedId}
+          onSelect={onSelect}
           list={
             <RecordList
               label={t("questions.title")}

@@ -1,9 +1,9 @@
 import { useFormikContext } from "formik";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
-import { Column } from "../../components/Column";
-import { FormChipGroup, FormTextField } from "../../components/form/fields";
+import { Chip } from "../../components/Chip";
+import { Field } from "../../components/Field";
+import { FormTextField } from "../../components/form/fields";
 import type { Option } from "../../components/Option";
 import { OptionPicker } from "../../components/OptionPicker";
 import { Row } from "../../components/Row";
@@ -12,12 +12,14 @@ import { OTHER_RAISER_KEY, type RaiserOption } from "./raisers";
 export type RaiserValues = { raiserKey: string | null; raiserName: string };
 
 /** Everyone in the open session is one tap away; others fill the chips up to this count. */
-const MIN_CHIP_COUNT = 6;
+const MIN_CHIP_COUNT = 7;
 
 export function RaiserField({ raisers }: { raisers: readonly RaiserOption[] }): ReactNode {
   const { t } = useTranslation();
-  const { values, setFieldValue } = useFormikContext<RaiserValues>();
+  const { values, errors, submitCount, setFieldValue } = useFormikContext<RaiserValues>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { raiserKey } = values;
+  const selectRaiser = (key: string | null): void => void setFieldValue("raiserKey", key);
 
   function createOption({ key, raisedByName, company, group }: RaiserOption): Option<string> {
     const hasNamesake = raisers.some(
@@ -30,22 +32,43 @@ export function RaiserField({ raisers }: { raisers: readonly RaiserOption[] }): 
     };
   }
 
+  const renderChip = ({ value, label, icon }: Option<string>): ReactNode => (
+    <Chip
+      key={value}
+      role="radio"
+      label={label}
+      icon={icon}
+      isSelected={value === raiserKey}
+      onPress={() => selectRaiser(value)}
+    />
+  );
   const chipRaisers = raisers.filter(
-    ({ key, group }, index) =>
-      group === "session" || index < MIN_CHIP_COUNT || key === values.raiserKey,
+    ({ key, group }, index) => group === "session" || index < MIN_CHIP_COUNT || key === raiserKey,
   );
 
   return (
-    <Column gap={8}>
-      <FormChipGroup
-        name="raiserKey"
+    <>
+      <Field
         label={t("questions.raiser.label")}
-        options={[
-          ...chipRaisers.map(createOption),
-          { value: OTHER_RAISER_KEY, label: t("questions.raiser.someoneElse"), icon: "UserEdit" },
-        ]}
-      />
-      {values.raiserKey === OTHER_RAISER_KEY && (
+        error={submitCount > 0 ? errors.raiserKey : undefined}
+      >
+        <Row role="radiogroup" aria-label={t("questions.raiser.label")} isWrapping>
+          {chipRaisers.map(createOption).map(renderChip)}
+          {chipRaisers.length < raisers.length && (
+            <Chip
+              label={t("questions.raiser.morePeople")}
+              trailingIcon="ArrowDown2"
+              onPress={() => setIsPickerOpen(true)}
+            />
+          )}
+          {renderChip({
+            value: OTHER_RAISER_KEY,
+            label: t("questions.raiser.someoneElse"),
+            icon: "UserEdit",
+          })}
+        </Row>
+      </Field>
+      {raiserKey === OTHER_RAISER_KEY && (
         <FormTextField
           name="raiserName"
           label={t("questions.raiser.name")}
@@ -55,25 +78,15 @@ export function RaiserField({ raisers }: { raisers: readonly RaiserOption[] }): 
           submitsOnEnter
         />
       )}
-      {chipRaisers.length < raisers.length && (
-        <Row>
-          <Button
-            label={t("questions.raiser.morePeople")}
-            variant="text"
-            trailingIcon="ArrowDown2"
-            onPress={() => setIsPickerOpen(true)}
-          />
-        </Row>
-      )}
       {isPickerOpen && (
         <OptionPicker
           title={t("questions.raiser.label")}
           options={raisers.map(createOption)}
-          value={values.raiserKey}
-          onChange={(key) => void setFieldValue("raiserKey", key)}
+          value={raiserKey}
+          onChange={selectRaiser}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </Column>
+    </>
   );
 }

@@ -34,7 +34,8 @@ export function listRaiserOptions(
     }),
     ...[...listLatestAttendances(sessions, attendances), ...currentAttendances].map(
       (attendance): RaiserOption => ({
-        key: getAttendeeKey(attendance),
+        // A form trims its values, and the key of a guest without a company ends in a newline.
+        key: getAttendeeKey(attendance).trim(),
         raisedBy: attendance.id,
         raisedByName: attendance.displayName,
         company: attendance.company,

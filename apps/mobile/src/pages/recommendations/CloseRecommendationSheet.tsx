@@ -72,7 +72,9 @@ export function CloseRecommendationSheet({
               description: t(`recommendations.close.outcomeHints.${value}`),
             }))}
             value={values.outcome}
-            onChange={(outcome) => void setFieldValue("outcome", outcome)}
+            onChange={(outcome) =>
+              void setFieldValue("outcome", outcome === values.outcome ? null : outcome)
+            }
             isOptional
           />
           <FormTextField

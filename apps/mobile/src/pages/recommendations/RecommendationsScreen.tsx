@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { Hint } from "../../components/Hint";
-import { ListDetailLayout } from "../../components/ListDetailLayout";
 import { NoResults } from "../../components/NoResults";
 import { RecordList } from "../../components/RecordList";
 import { ScrollArea } from "../../components/ScrollArea";
@@ -13,6 +12,7 @@ import type { StudyTabProps } from "../../domain/navigation";
 import { usePrincipal } from "../../hooks/usePrincipal";
 import { useToday } from "../../hooks/useToday";
 import { useLayout } from "../../theme/useLayout";
+import { RecordPanes } from "../records/RecordPanes";
 import { AddRecommendationSheet } from "./AddRecommendationSheet";
 import { RecommendationDetail } from "./RecommendationDetail";
 import { RecommendationRow } from "./RecommendationRow";
@@ -111,9 +111,10 @@ export function RecommendationsScreen({
           </EmptyState>
         </ScrollArea>
       ) : (
-        <ListDetailLayout
-          isDetailOpen={recommendation?.id === selectedId}
-          onCloseDetail={() => onSelect(undefined)}
+        <RecordPanes
+          detailId={recommendation?.id}
+          selectedId={selectedId}
+          onSelect={onSelect}
           list={
             <RecordList
               label={t("recommendations.title")}

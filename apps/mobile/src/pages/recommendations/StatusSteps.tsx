@@ -3,85 +3,107 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../components/Card";
+import { Column } from "../../components/Column";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { formatShortDate } from "../../i18n/formatDate";
 import { createStyles } from "../../theme/createStyles";
 import { useLayout } from "../../theme/useLayout";
+import { useRecordEvents } from "../audit/events/useRecordEvents";
 
 const STATUSES: readonly RecommendationStatus[] = ["open", "in_progress", "closed"];
-const ICON_SIZE = 30;
+const COMPACT_ALIGNMENTS = ["left", "center", "right"] as const;
 
 export function StatusSteps({ recommendation }: { recommendation: Recommendation }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useLayout();
-  const { status, createdAt } = recommendation;
+  const { isCompact, hasLargeText } = useLayout();
+  const { id, studyId, lastSequence, status, createdAt } = recommendation;
+  const { data: events } = useRecordEvents(studyId, id, lastSequence);
   const currentIndex = STATUSES.indexOf(status);
-  const align = isCompact ? "center" : undefined;
+  const areLabelsBelow = isCompact && !hasLargeText;
 
-  function getCaption(index: number): string | undefined {
-    if (index === 0) return formatShortDate(createdAt);
-    return index > currentIndex ? t("recommendations.steps.notYet") : undefined;
+  /** The date of a move comes from the history, and is left out until that has loaded. */
+  function getCaption(step: RecommendationStatus, index: number): string | undefined {
+    if (step === "open") return formatShortDate(createdAt);
+    if (index > currentIndex) return t("recommendations.steps.notYet");
+    const move = events?.find(
+      ({ payload }) =>
+        payload.record.status === step && payload.previousValues?.status !== undefined,
+    );
+    if (!move) return undefined;
+    const date = formatShortDate(move.payload.occurredAt ?? move.at);
+    return status === "in_progress" ? t("recommendations.steps.since", { date }) : date;
+  }
+
+  function renderLabel(step: RecommendationStatus, index: number): ReactNode {
+    const align = areLabelsBelow ? COMPACT_ALIGNMENTS[index] : undefined;
+    const caption = getCaption(step, index);
+    return (
+      <Column key={step} gap={0} style={areLabelsBelow ? styles.equalLabel : styles.label}>
+        <Text
+          variant={areLabelsBelow ? "label" : "titleMedium"}
+          weight="bold"
+          color="onSurface"
+          align={align}
+        >
+          {t(`recommendations.statuses.${step}`)}
+        </Text>
+        {caption !== undefined && (
+          <Text variant={areLabelsBelow ? "caption" : "label"} align={align}>
+            {caption}
+          </Text>
+        )}
+      </Column>
+    );
+  }
+
+  function renderStep(step: RecommendationStatus, index: number): ReactNode {
+    const isReached = index <= currentIndex;
+    const reachedIcon = index < currentIndex || status === "closed" ? "TickCircle" : "RecordCircle";
+    return (
+      <Fragment key={step}>
+        {index > 0 && !hasLargeText && (
+          <View style={[styles.line, isReached && styles.reachedLine]} />
+        )}
+        <Row gap={10}>
+          <Icon
+            name={isReached ? reachedIcon : "Record"}
+            size={30}
+            color={isReached ? "info" : "outline"}
+            isBold={isReached}
+          />
+          {!areLabelsBelow && renderLabel(step, index)}
+        </Row>
+      </Fragment>
+    );
   }
 
   return (
     <Card
       variant="inset"
+      gap={4}
       role="img"
       aria-label={t("recommendations.steps.label", {
         status: t(`recommendations.statuses.${status}`),
       })}
     >
-      <Row gap={isCompact ? 4 : 16} align={isCompact ? "flex-start" : "center"}>
-        {STATUSES.map((step, index) => {
-          const isReached = index <= currentIndex;
-          const reachedIcon =
-            index < currentIndex || status === "closed" ? "TickCircle" : "RecordCircle";
-          const caption = getCaption(index);
-          return (
-            <Fragment key={step}>
-              {index > 0 && (
-                <View
-                  style={[
-                    styles.line,
-                    isReached && styles.reachedLine,
-                    isCompact && styles.raisedLine,
-                  ]}
-                />
-              )}
-              <View style={[styles.step, !isCompact && styles.wideStep]}>
-                <Icon
-                  name={isReached ? reachedIcon : "Record"}
-                  size={ICON_SIZE}
-                  color={isReached ? "info" : "outline"}
-                  isBold={isReached}
-                />
-                <View style={styles.texts}>
-                  <Text weight="bold" align={align}>
-                    {t(`recommendations.statuses.${step}`)}
-                  </Text>
-                  {caption !== undefined && (
-                    <Text variant="label" align={align}>
-                      {caption}
-                    </Text>
-                  )}
-                </View>
-              </View>
-            </Fragment>
-          );
-        })}
+      <Row gap={areLabelsBelow ? 4 : 16} isWrapping={hasLargeText}>
+        {STATUSES.map(renderStep)}
       </Row>
+      {areLabelsBelow && (
+        <Row gap={0} align="flex-start">
+          {STATUSES.map(renderLabel)}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  step: { alignItems: "center", flexShrink: 1, gap: 4 },
-  wideStep: { flexDirection: "row", gap: 10 },
-  texts: { flexShrink: 1, maxWidth: "100%" },
+  label: { flexShrink: 1 },
+  equalLabel: { flex: 1 },
   line: { flex: 1, height: 3, borderRadius: 2, backgroundColor: colors.outline, opacity: 0.3 },
   reachedLine: { backgroundColor: colors.info, opacity: 1 },
-  raisedLine: { marginTop: ICON_SIZE / 2 - 1 },
 }));

@@ -6,6 +6,7 @@ import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import type { SyncState } from "../../domain/StudyView";
+import { useLayout } from "../../theme/useLayout";
 import type { RegisterRow } from "./registerRows";
 
 export type AttendeeLabelProps = {
@@ -21,28 +22,30 @@ export function AttendeeLabel({
   isEngineer,
   isCurrentUser,
   syncState,
-  hasEditIcon,
-}: AttendeeLabelProps & { hasEditIcon?: boolean }): ReactNode {
+  isEditable,
+}: AttendeeLabelProps & { isEditable?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const isGuest = row.userId === null;
+  const { isCompact } = useLayout();
+  const { company, discipline } = row;
   const memberKind = t(isEngineer ? "sessions.register.engineer" : "sessions.register.member");
-  const details = [
-    isGuest && t("sessions.register.guest"),
-    row.discipline ?? (!isGuest && memberKind),
-    row.company,
-    isCurrentUser && t("common.you"),
-  ];
+  // Beside the controls there is room for one detail only.
+  const details =
+    row.userId === null
+      ? [t("sessions.register.guest"), company, !(isEditable && company) && discipline]
+      : [discipline ?? memberKind, !isEditable && company, isCurrentUser && t("common.you")];
 
   return (
     <Row gap={12} flex={1}>
-      <Avatar name={row.displayName} tone={row.present ? "brand" : "neutral"} />
+      {!(isEditable && isCompact) && (
+        <Avatar name={row.displayName} tone={row.present ? "brand" : "neutral"} />
+      )}
       <Column gap={1} flex={1}>
         <Row gap={6}>
           <Text weight="bold">{row.displayName}</Text>
-          {hasEditIcon && <Icon name="Edit2" size={14} color="onSurfaceVariant" />}
+          {isEditable && <Icon name="Edit2" size={14} color="onSurfaceVariant" />}
         </Row>
         {/* One line while editable, so that a change of sync state never moves the next row. */}
-        <Text variant="label" numberOfLines={hasEditIcon ? 1 : undefined}>
+        <Text variant="label" numberOfLines={isEditable ? 1 : undefined}>
           {syncState && (
             <Text weight="semibold" color={syncState === "pending" ? "info" : "error"}>
               {`${t(syncState === "pending" ? "common.pendingSync" : "records.notSynced")} · `}

@@ -109,7 +109,7 @@ export function CloseSessionSheet({
           isOptional
         />
       )}
-      <Column gap={0}>
+      <Column gap={2}>
         <SectionLabel
           label={t("sessions.close.presentCount", { count: expectedRegister.length })}
         />

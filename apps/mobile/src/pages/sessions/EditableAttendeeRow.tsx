@@ -15,7 +15,7 @@ type EditableAttendeeRowProps = AttendeeLabelProps & {
 };
 
 /** Widths at a font scale of 1. The parts wrap onto further lines where they do not fit. */
-const WIDTHS = { attendee: 130, presence: 122, role: 280 };
+const WIDTHS = { attendee: 112, presence: 122, role: 280 };
 
 export const EditableAttendeeRow = memo(function EditableAttendeeRow({
   onMark,
@@ -35,7 +35,7 @@ export const EditableAttendeeRow = memo(function EditableAttendeeRow({
         onPress={() => onEdit(row.id)}
         style={[styles.attendee, { flexBasis: WIDTHS.attendee * fontScale }]}
       >
-        <AttendeeLabel {...labelProps} hasEditIcon />
+        <AttendeeLabel {...labelProps} isEditable />
       </ScalePressable>
       <View style={{ minWidth: WIDTHS.presence }}>
         <Switch
@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 12,
     rowGap: 4,
-    paddingVertical: 8,
+    paddingTop: 4,
+    paddingBottom: 8,
   },
   attendee: { flexGrow: 6, flexShrink: 1, flexDirection: "row", minHeight: TOUCH_TARGET },
   role: { flexGrow: 1, flexShrink: 1 },

@@ -23,4 +23,4 @@ export const ReadOnlyAttendeeRow = memo(function ReadOnlyAttendeeRow(
   );
 });
 
-const styles = StyleSheet.create({ row: { paddingVertical: 8 } });
+const styles = StyleSheet.create({ row: { paddingTop: 4, paddingBottom: 8 } });

@@ -84,7 +84,7 @@ export function RegisterList({
         items={matches}
         sections={sections}
         renderItem={renderRow}
-        gap={0}
+        gap={4}
         isNested
         header={
           <>

@@ -6,22 +6,26 @@ import { Column } from "../../components/Column";
 import { ProgressRing } from "../../components/ProgressRing";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
+import type { StudyView } from "../../domain/StudyView";
 import { formatShortDate } from "../../i18n/formatDate";
+import { useLayout } from "../../theme/useLayout";
 import { RegisterRuleBadges } from "./RegisterRuleBadges";
-import type { Register } from "./useRegister";
+import { useRegister } from "./useRegister";
 
-type RegisterSummaryProps = { session: Session; register: Register; today: string };
+type RegisterSummaryProps = { snapshot: StudyView; session: Session; today: string };
 
-export function RegisterSummary({ session, register, today }: RegisterSummaryProps): ReactNode {
+export function RegisterSummary({ snapshot, session, today }: RegisterSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const register = useRegister(snapshot, session);
   const rowCount = register.rows.length;
   const presentCount = register.rows.filter(({ present }) => present).length;
 
   return (
     <Card>
-      <Row gap={16}>
+      <Row gap={isCompact ? 12 : 16}>
         <ProgressRing
-          size={104}
+          size={isCompact ? 80 : 104}
           progress={presentCount / Math.max(rowCount, 1)}
           label={`${presentCount}/${rowCount}`}
           accessibilityLabel={t("sessions.summary.count", { presentCount, rowCount })}

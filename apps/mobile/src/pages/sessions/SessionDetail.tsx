@@ -26,13 +26,12 @@ import { RegisterList } from "./RegisterList";
 import { RegisterRuleBadges } from "./RegisterRuleBadges";
 import { SessionEndSummary } from "./SessionEndSummary";
 import { formatSessionName, formatSessionTimes } from "./sessionText";
-import type { Register } from "./useRegister";
+import { useRegister } from "./useRegister";
 import { ViolationNotice } from "./ViolationNotice";
 
 type SessionDetailProps = {
   snapshot: StudyView;
   session: Session;
-  register: Register;
   today: string;
   canManage: boolean;
 };
@@ -40,14 +39,13 @@ type SessionDetailProps = {
 export function SessionDetail({
   snapshot,
   session,
-  register,
   today,
   canManage,
 }: SessionDetailProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isExpanded } = useLayout();
   const { study, syncStateById } = snapshot;
-  const { attendances, rows, copy } = register;
+  const { attendances, rows, copy } = useRegister(snapshot, session);
   const enqueueMutation = useEnqueueMutation(study.id);
   const [dialog, setDialog] = useState<"guest" | "guestScribe" | "close" | "cancel">();
   const [isCloseRefused, setIsCloseRefused] = useState(false);

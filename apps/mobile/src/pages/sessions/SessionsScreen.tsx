@@ -1,5 +1,4 @@
 import { hasPermission } from "@hazroom/domain/permissions";
-import type { Session } from "@hazroom/domain/schemas/session";
 import {
   canStartSession,
   findCurrentSession,
@@ -9,22 +8,26 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState";
 import { Hint } from "../../components/Hint";
-import { ListDetailLayout } from "../../components/ListDetailLayout";
 import { ScrollArea } from "../../components/ScrollArea";
 import type { StudyTabProps } from "../../domain/navigation";
 import { usePrincipal } from "../../hooks/usePrincipal";
 import { useToday } from "../../hooks/useToday";
 import { useLayout } from "../../theme/useLayout";
+import { RecordPanes } from "../records/RecordPanes";
 import { useDetailRecord } from "../records/useDetailRecord";
 import { RegisterSummary } from "./RegisterSummary";
 import { SessionDetail } from "./SessionDetail";
 import { SessionList } from "./SessionList";
 import { StartSessionButton } from "./StartSessionButton";
-import { useRegister } from "./useRegister";
 
-export function SessionsScreen(tabProps: StudyTabProps): ReactNode {
-  const { studyId, snapshot, selectedId, onSelect } = tabProps;
+export function SessionsScreen({
+  studyId,
+  snapshot,
+  selectedId,
+  onSelect,
+}: StudyTabProps): ReactNode {
   const { t } = useTranslation();
+  const { isExpanded } = useLayout();
   const today = useToday();
   const canManage = hasPermission(usePrincipal(snapshot), "session.manage");
   const sessions = useMemo(() => sortSessionsNewestFirst(snapshot.sessions), [snapshot.sessions]);
@@ -58,34 +61,12 @@ export function SessionsScreen(tabProps: StudyTabProps): ReactNode {
       </ScrollArea>
     );
   }
-  return <SessionPanes {...tabProps} {...{ sessions, session, today, canManage, startAction }} />;
-}
-
-type SessionPanesProps = StudyTabProps & {
-  sessions: readonly Session[];
-  session: Session;
-  today: string;
-  canManage: boolean;
-  startAction: ReactNode;
-};
-
-function SessionPanes({
-  snapshot,
-  selectedId,
-  onSelect,
-  sessions,
-  session,
-  today,
-  canManage,
-  startAction,
-}: SessionPanesProps): ReactNode {
-  const { isExpanded } = useLayout();
-  const register = useRegister(snapshot, session);
 
   return (
-    <ListDetailLayout
-      isDetailOpen={session.id === selectedId}
-      onCloseDetail={() => onSelect(undefined)}
+    <RecordPanes
+      detailId={session.id}
+      selectedId={selectedId}
+      onSelect={onSelect}
       list={
         <SessionList
           snapshot={snapshot}
@@ -93,8 +74,8 @@ function SessionPanes({
           today={today}
           highlightedId={isExpanded ? session.id : undefined}
           summary={
-            session.state === "open" && (
-              <RegisterSummary session={session} register={register} today={today} />
+            currentSession && (
+              <RegisterSummary snapshot={snapshot} session={currentSession} today={today} />
             )
           }
           action={startAction}
@@ -106,7 +87,6 @@ function SessionPanes({
           key={session.id}
           snapshot={snapshot}
           session={session}
-          register={register}
           today={today}
           canManage={canManage}
         />
