@@ -1,3 +1,4 @@
+import pg from "pg";
 import { signIn } from "../support/app";
 import { expect, test } from "../support/fixtures";
 import {
@@ -5,6 +6,7 @@ import {
   expectHeading,
   expectText,
   fillField,
+  generateEmail,
   readCode,
   readLink,
   submitPassword,
@@ -107,4 +109,45 @@ test("a member of two workspaces picks one, switches and stays there", async ({
 
   await page.reload();
   await expectText(page, study.title);
+});
+
+test("a new account waits for an invitation, and later sets its first password", async ({
+  page,
+  api,
+  server,
+  workshop: { chair, workspace, study },
+}) => {
+  const email = generateEmail();
+  const password = "relief valve staple";
+  await page.goto("/app/");
+  await fillField(page, "Email", email);
+  await clickButton(page, "Email me a magic link");
+  await page.goto(readLink(await api.waitForMail(email)));
+  await clickButton(page, "Sign in");
+  await fillField(page, "Full name", "Nadia Haddad");
+  await clickButton(page, "Continue");
+  await expectHeading(page, "Set up your workspace");
+
+  await chair.request("POST", `/workspaces/${workspace.id}/invitations`, {
+    email,
+    role: "member",
+    isEngineer: true,
+  });
+  await api.waitForMail(email, 2);
+  await clickButton(page, /^Accept the invitation/);
+  await expectText(page, study.title);
+
+  const database = new pg.Client(server.databaseUrl);
+  await database.connect();
+  await database.query(`UPDATE auth_tokens SET "createdAt" = now() - interval '1 hour'`);
+  await database.end();
+  await page.goto("/app/account");
+  await clickButton(page, /^Password Not set/);
+  await fillField(page, "New password", password);
+  await clickButton(page, "Save password");
+  await fillField(page, "Code", readCode(await api.waitForMail(email, 3)));
+  await clickButton(page, "Save password");
+
+  await expectText(page, "Change the password you sign in with");
+  expect(await api.signInUser(email, password)).toMatchObject({ displayName: "Nadia Haddad" });
 });

@@ -26,7 +26,6 @@ export const members = {
   disciplinePlaceholder: "Process, operations, instrumentation…",
   trailHint: "Every change is recorded in the workspace trail.",
   ownRightsHint: "Only an admin can change your role or make you an engineer.",
-  saved: "Saved {{name}}",
   lastAdminTitle: "{{workspace}} needs an admin",
   lastAdminMessage: "You’re its only admin. Make another member an admin first.",
   invite: {

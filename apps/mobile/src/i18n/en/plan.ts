@@ -28,7 +28,7 @@ export const plan = {
   operatorMessage:
     "This Hazroom server has no billing page. To change the plan, give this workspace ID to whoever runs Hazroom for your company.",
   workspaceId: "Workspace ID",
-  compareShort: "Compare",
+  allPlans: "All plans",
   compare: "Compare plans",
   current: "Current",
   features: {

@@ -5,11 +5,9 @@ export const workspaces = {
   firstTitle: "Set up your workspace",
   firstMessage:
     "A workspace holds your team’s studies, members and plan. Create one, or ask a colleague to invite {{email}}.",
-  yours: "Your workspaces",
   current: "Current",
   accessLost:
     "You no longer have access to the workspace you were in. One of its admins can add you back.",
-  invitations: "Invitations",
   invitedBy: "Invited by {{name}} · {{rights}}",
   accept: "Accept",
   acceptLabel: "Accept the invitation to {{name}}",

@@ -29,7 +29,7 @@ export function SignInScreen({ Accessory }: SignInScreenProps): ReactElement {
   const navigation = useNavigation();
   const { user, isTokenExpired } = useAppSelector((state) => state.auth);
   const { unsyncedCount } = useOutboxCounts();
-  const [email, setEmail] = useState(user?.email ?? "");
+  const [email, setEmail] = useState<string | null>(null);
   const [flowStart, setFlowStart] = useState<CodeFlowStart | null>(null);
 
   const startSession = (result: SignInResult): Promise<void> => dispatch(signIn(result));
@@ -74,7 +74,9 @@ export function SignInScreen({ Accessory }: SignInScreenProps): ReactElement {
         />
       )}
       <PasswordForm
-        initialEmail={email}
+        // Signing out can first look like an expired token; the key then clears that user's address.
+        key={user?.id}
+        initialEmail={email ?? user?.email ?? ""}
         submitLabel={t("auth.signIn")}
         onSignedIn={startSession}
         onCodeRequested={(codeRequest) => setFlowStart({ purpose: "signIn", codeRequest })}

@@ -16,7 +16,7 @@ import { MemberRow } from "./MemberRow";
 import { SentInvitationRow } from "./SentInvitationRow";
 import { useSentInvitations } from "./useSentInvitations";
 
-const MAX_MEMBER_ROWS = 6;
+const MAX_ROWS = 6;
 const MAX_INVITATION_ROWS = 2;
 
 /** The first members and the newest invitations. The Members screen lists them all. */
@@ -25,7 +25,7 @@ export function MembersCard(): ReactElement {
   const navigation = useNavigation();
   const { isAdmin } = useWorkspace();
   const { activeMembers, isPending, error } = useMembers();
-  const invitations = useSentInvitations();
+  const invitations = useSentInvitations().slice(-MAX_INVITATION_ROWS);
   const [openMember, setOpenMember] = useState<Membership | null>(null);
   const isAlone = !isPending && !error && activeMembers.length + invitations.length === 1;
 
@@ -37,10 +37,10 @@ export function MembersCard(): ReactElement {
       style={styles.growing}
     >
       <DividedList>
-        {activeMembers.slice(0, MAX_MEMBER_ROWS).map((member) => (
+        {activeMembers.slice(0, MAX_ROWS - invitations.length).map((member) => (
           <MemberRow key={member.id} member={member} variant="plain" onOpen={setOpenMember} />
         ))}
-        {invitations.slice(-MAX_INVITATION_ROWS).map((invitation) => (
+        {invitations.map((invitation) => (
           <SentInvitationRow key={invitation.id} invitation={invitation} variant="plain" />
         ))}
       </DividedList>

@@ -49,8 +49,7 @@ export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElemen
       </View>
       {onCompare && (
         <Button
-          label={t("plan.compareShort")}
-          accessibilityLabel={t("plan.compare")}
+          label={t("plan.allPlans")}
           variant="tonal"
           style={styles.action}
           onPress={onCompare}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { useApiClient } from "../../hooks/useApiClient";
+import { useWorkspace } from "../../hooks/useWorkspace";
 import { CopyableValue } from "../../components/CopyableValue";
 
 export type ApiKeySecret = { name: string; secret: string };
@@ -14,6 +15,7 @@ export function ApiKeySecretDialog({
 }: ApiKeySecret & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { baseUrl } = useApiClient();
+  const { workspace } = useWorkspace();
   return (
     <Dialog
       icon="Key"
@@ -24,6 +26,7 @@ export function ApiKeySecretDialog({
     >
       <CopyableValue label={t("settings.apiKeys.secret")} value={secret} />
       <CopyableValue label={t("settings.apiKeys.serverAddress")} value={baseUrl} />
+      <CopyableValue label={t("plan.workspaceId")} value={workspace.id} />
     </Dialog>
   );
 }

@@ -1,6 +1,6 @@
 import type { Account } from "@hazroom/domain/schemas/account";
 import type { ReactElement } from "react";
-import { DividedList } from "../../components/DividedList";
+import { Column } from "../../components/Column";
 import { ReceivedInvitationRow } from "./ReceivedInvitationRow";
 import { WorkspaceRow } from "./WorkspaceRow";
 
@@ -9,7 +9,7 @@ type WorkspaceListProps = { account: Account; currentId: string | null };
 /** The user's pending invitations, then their workspaces. */
 export function WorkspaceList({ account, currentId }: WorkspaceListProps): ReactElement {
   return (
-    <DividedList>
+    <Column gap={8}>
       {account.invitations.map((invitation) => (
         <ReceivedInvitationRow key={invitation.id} invitation={invitation} />
       ))}
@@ -21,6 +21,6 @@ export function WorkspaceList({ account, currentId }: WorkspaceListProps): React
           isCurrent={workspace.id === currentId}
         />
       ))}
-    </DividedList>
+    </Column>
   );
 }

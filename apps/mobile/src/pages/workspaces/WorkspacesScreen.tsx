@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../domain/navigation";
@@ -39,11 +38,7 @@ export function WorkspacesScreen({
       {currentId !== null && account.workspaces.every(({ id }) => id !== currentId) && (
         <Notice message={t("workspaces.accessLost")} />
       )}
-      {hasChoices && (
-        <Card title={t("workspaces.yours")}>
-          <WorkspaceList account={account} currentId={currentId} />
-        </Card>
-      )}
+      {hasChoices && <WorkspaceList account={account} currentId={currentId} />}
       <NewWorkspaceCard isCollapsible={hasChoices} />
     </>
   );
