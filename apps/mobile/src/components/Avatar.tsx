@@ -24,7 +24,7 @@ export function Avatar({ name, tone = "brand", size = 40 }: AvatarProps): ReactN
   );
 }
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const [first = "", ...others] = name
     .split(/\s+/)
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);

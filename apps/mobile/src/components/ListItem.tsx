@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { createStyles } from "../theme/createStyles";
 import { LARGE_TOUCH_TARGET, RADIUS } from "../theme/metrics";
 import { Icon } from "./Icon";
@@ -23,6 +23,9 @@ type ListItemProps = {
   accessibilityLabel?: string;
 };
 
+const MIN_TEXT_WIDTH = 120;
+const MAX_RESERVED_TEXT_WIDTH = 170;
+
 // ARIA does not allow `aria-selected` on a button, and native platforms have no `aria-current`.
 const SELECTED_PROPS = Platform.OS === "web" ? { "aria-current": true } : { "aria-selected": true };
 
@@ -41,6 +44,10 @@ export function ListItem({
 }: ListItemProps): ReactNode {
   const styles = useStyles();
   const surfaceStyles = useSurfaceStyles();
+  const minWidth = Math.min(
+    MIN_TEXT_WIDTH * useWindowDimensions().fontScale,
+    MAX_RESERVED_TEXT_WIDTH,
+  );
   const style = [
     styles.item,
     variant === "inset" && styles.tile,
@@ -51,7 +58,13 @@ export function ListItem({
       {isSelected && <View style={styles.selection} />}
       {leading}
       <View style={styles.body}>
-        <View style={[styles.texts, Boolean(children) && styles.spaciousTexts]}>
+        <View
+          style={[
+            styles.texts,
+            Boolean(children) && styles.spaciousTexts,
+            Boolean(trailing) && { minWidth },
+          ]}
+        >
           {title !== undefined && (
             <Text weight="bold" numberOfLines={titleLines}>
               {title}
@@ -86,7 +99,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: "center",
     gap: 12,
     minHeight: LARGE_TOUCH_TARGET,
-    paddingVertical: 6,
+    paddingVertical: 8,
     borderRadius: RADIUS.control,
   },
   tile: { flexGrow: 1 },

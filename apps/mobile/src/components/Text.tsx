@@ -20,6 +20,13 @@ type TextProps = NativeTextProps & {
   isHeading?: boolean;
 };
 
+/** Large styles grow less than body text, as the platforms' own do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  headline: 1.5,
+  titleLarge: 1.7,
+};
+
 /** A nested `Text` inherits every style that it does not set. */
 const IsNestedContext = createContext(false);
 
@@ -41,6 +48,7 @@ export function Text({
   return (
     <NativeText
       role={isHeading ? "heading" : undefined}
+      maxFontSizeMultiplier={variant && MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         appliedVariant && styles[appliedVariant],

@@ -55,6 +55,7 @@ export function TextField({
       <View>
         <TextInput
           mode="outlined"
+          maxFontSizeMultiplier={2}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error}

@@ -31,7 +31,6 @@ export type FloatingTabBarProps<Name extends string> = {
 
 const MIN_WIDTH_FOR_FULL_LABELS = 375;
 const MAX_DISPLAYED_COUNT = 99;
-const MAX_FONT_SCALE = 1.15;
 
 export function FloatingTabBar<Name extends string>({
   tabs,
@@ -81,11 +80,17 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
   const indicatorOpacity = useAnimatedTransition(isActive ? 1 : 0, { durationMs: 180 });
   const color = isActive ? "onNavigation" : "onNavigationVariant";
   const { label, shortLabel = label, icon, count = 0 } = tab;
+  const visibleLabel = width < MIN_WIDTH_FOR_FULL_LABELS ? shortLabel : label;
+  const countText = count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+  const nameParts = [label, visibleLabel !== label && visibleLabel, count > 0 && countText];
 
   return (
     <ScalePressable
       role="tab"
-      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-label={nameParts.filter(Boolean).join(", ")}
+      // As in the system tab bar, labels keep their size, and a long press enlarges one.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       aria-selected={isActive}
       onPress={() => {
         playSelectionHaptic();
@@ -99,10 +104,10 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
         color={color}
         weight={isActive ? "semibold" : "medium"}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        allowFontScaling={false}
         style={styles[`${sizeClass}Label`]}
       >
-        {width < MIN_WIDTH_FOR_FULL_LABELS ? shortLabel : label}
+        {visibleLabel}
       </Text>
       {count > 0 && (
         <View style={[styles.badge, !isExpanded && styles.cornerBadge]}>
@@ -113,7 +118,7 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
             allowFontScaling={false}
             style={!isExpanded && styles.compactLabel}
           >
-            {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count)}
+            {countText}
           </Text>
         </View>
       )}

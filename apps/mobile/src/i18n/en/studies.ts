@@ -3,7 +3,7 @@ export const studies = {
   greeting: "{{greeting}}, {{name}}",
   settingsSubtitle: "Plan, members and appearance",
   switchWorkspace: "Switch workspace: {{name}}",
-  profile: "Your profile",
+  profile: "Your profile, {{initials}}",
   all: "All studies",
   search: "Search studies",
   usage: "{{count}} of {{limit}} on {{plan}}",

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Avatar } from "../../components/Avatar";
+import { Avatar, getInitials } from "../../components/Avatar";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { Logo } from "../../components/Logo";
@@ -56,7 +56,7 @@ export function HomeHeader({ tabName }: { tabName: keyof HomeTabParamList }): Re
             </ScalePressable>
           )}
           <ScalePressable
-            aria-label={t("studies.profile")}
+            aria-label={t("studies.profile", { initials: getInitials(displayName) })}
             onPress={() => navigation.navigate("Account")}
             style={styles.avatar}
           >

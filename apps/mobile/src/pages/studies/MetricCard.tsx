@@ -23,14 +23,9 @@ type MetricCardProps = {
 export function MetricCard({ name, count, icon, tone, onPress }: MetricCardProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const label = t(`studies.metrics.${name}`);
 
   return (
-    <ScalePressable
-      aria-label={count === undefined ? label : `${label}: ${count}`}
-      onPress={onPress}
-      style={styles.pressable}
-    >
+    <ScalePressable onPress={onPress} style={styles.pressable}>
       <Card
         padding={isCompact ? 11 : 15}
         gap={2}
@@ -43,7 +38,7 @@ export function MetricCard({ name, count, icon, tone, onPress }: MetricCardProps
           <IconContainer icon={icon} tone={tone} size={isCompact ? 28 : 40} />
         </Row>
         <Text variant="label" weight="semibold">
-          {isCompact ? t(`studies.metrics.${name}Short`) : label}
+          {t(isCompact ? `studies.metrics.${name}Short` : `studies.metrics.${name}`)}
         </Text>
       </Card>
     </ScalePressable>

@@ -34,7 +34,6 @@ export function OpenSessionCard({ study }: { study: StudySummary }): ReactNode {
 
   return (
     <ScalePressable
-      aria-label={`${t("studies.openSession.action")}: ${status}, ${study.title}`}
       pressedScale={0.99}
       onPress={() => openRecord(study.id, "Sessions", session.id)}
       style={[styles.pressable, isExpanded && styles.fill]}

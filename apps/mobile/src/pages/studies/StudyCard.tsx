@@ -28,34 +28,27 @@ export const StudyCard = memo(function StudyCard({ study }: { study: StudySummar
   const parkedLabel = t("studies.card.parked", { count: study.openQuestionCount });
   const lateLabel = t("studies.card.late", { count: lateCount });
   const closedSummary = t("studies.card.closedSummary", { closed, total });
-  const summary = [
-    study.title,
-    study.facility,
-    t(`study.status.${study.status}`),
-    parkedLabel,
-    lateLabel,
-    closedSummary,
-  ];
 
   return (
     <ScalePressable
-      aria-label={summary.filter(Boolean).join(", ")}
       pressedScale={0.99}
       onPress={() => openRecord(study.id, "Sessions")}
       style={styles.card}
     >
       <Card style={[styles.card, styles.content]}>
         <Row align="flex-start" style={styles.main}>
-          <Column gap={isCompact ? 2 : 6} flex={1}>
-            {!isCompact && <StudyStatusBadge status={study.status} />}
-            <Text variant={isCompact ? "titleMedium" : "titleLarge"} numberOfLines={4}>
-              {study.title}
-            </Text>
-            {study.facility !== null && (
-              <Text variant="label" numberOfLines={2}>
-                {study.facility}
+          <Column gap={8} flex={1} style={styles.reversed}>
+            <Column gap={isCompact ? 2 : 4}>
+              <Text variant={isCompact ? "titleMedium" : "titleLarge"} numberOfLines={4}>
+                {study.title}
               </Text>
-            )}
+              {study.facility !== null && (
+                <Text variant="label" numberOfLines={2}>
+                  {study.facility}
+                </Text>
+              )}
+            </Column>
+            {!isCompact && <StudyStatusBadge status={study.status} />}
           </Column>
           <Column gap={4} align="center">
             <ProgressRing
@@ -98,5 +91,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: RADIUS.card },
   content: { paddingBottom: 14 },
   main: { flexGrow: 1 },
+  // The status is drawn above the title but read after it.
+  reversed: { flexDirection: "column-reverse" },
   caption: { width: 106 },
 });
