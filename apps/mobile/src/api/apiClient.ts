@@ -8,6 +8,8 @@ type RequestOptions = {
   params?: Record<string, unknown>;
   /** Replaces the signed-in user's token for this request. Null sends none. */
   token?: string | null;
+  /** A field of the response. Its absence exposes a portal that answers 200 with its own JSON. */
+  expectedField?: string;
   signal?: AbortSignal;
   /** Limit for the whole request, the response's body included. 0 means none. */
   timeoutMs?: number;
@@ -102,7 +104,7 @@ export function createApiClient(apiUrl: string): ApiClient {
       listeners.forEach((listener) => listener({ path, token, error, serverDate }));
     try {
       const response = await fetchResponse(method, path, body, { ...options, token });
-      const result = parseResponse<Result>(response);
+      const result = parseResponse<Result>(response, options.expectedField);
       reportOutcome(null, response.headers.date);
       return result;
     } catch (error) {

@@ -23,10 +23,16 @@ function isErrorBody(value: unknown): value is ErrorBody {
 }
 
 /** Returns the JSON body of a successful response, and throws an ApiError for any other. */
-export function parseResponse<Result>({ status, headers, body }: RawResponse): Result {
+export function parseResponse<Result>(
+  { status, headers, body }: RawResponse,
+  expectedField?: string,
+): Result {
   const json = parseJsonObject(body);
-  if (status >= 200 && status < 300 && json) return json as Result;
-  if (EMPTY_BODY_STATUSES.includes(status)) return undefined as Result;
+  const isExpected =
+    expectedField === undefined
+      ? json !== null || EMPTY_BODY_STATUSES.includes(status)
+      : json?.[expectedField] !== undefined;
+  if (status >= 200 && status < 300 && isExpected) return (json ?? undefined) as Result;
 
   const retryAfterMs = parseRetryAfterMs(headers);
   if (isErrorBody(json?.error)) {

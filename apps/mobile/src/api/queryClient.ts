@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 
 const STALE_TIME_MS = 30_000;
 
@@ -27,4 +27,20 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always" },
     },
   });
+}
+
+/**
+ * Invalidates the matching queries after a change on the server. React Query restarts a refetch,
+ * but joins a first fetch, whose response may predate the change. Such a query is fetched again.
+ */
+export async function invalidateAfterChange(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: "fetching" })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
 }

@@ -1,12 +1,10 @@
 import type { ApiClient } from "../api/apiClient";
-import { ApiError } from "../api/ApiError";
 
 export async function fetchVerifierKeys(apiClient: ApiClient): Promise<string[]> {
-  const response = await apiClient.get<{ verifierKeys?: string[] } | undefined>("/audit-keys");
-  if (!response?.verifierKeys) {
-    throw new ApiError("unexpected_response", "/audit-keys returned no verifierKeys");
-  }
-  return response.verifierKeys;
+  const { verifierKeys } = await apiClient.get<{ verifierKeys: string[] }>("/audit-keys", {
+    expectedField: "verifierKeys",
+  });
+  return verifierKeys;
 }
 
 export async function reportDiscrepancy(
@@ -14,5 +12,9 @@ export async function reportDiscrepancy(
   studyId: string,
   checkpoint: string,
 ): Promise<void> {
-  await apiClient.post(`/studies/${studyId}/audit-discrepancies`, { checkpoint });
+  await apiClient.post(
+    `/studies/${studyId}/audit-discrepancies`,
+    { checkpoint },
+    { expectedField: "reportedAt" },
+  );
 }

@@ -1,7 +1,6 @@
 import type { StudyChanges } from "@hazroom/domain/schemas/changes";
 import type { Study, StudySummary } from "@hazroom/domain/schemas/study";
 import type { ApiClient } from "../api/apiClient";
-import { ApiError } from "../api/ApiError";
 
 type NewStudy = Pick<Study, "id" | "title"> & Partial<Pick<Study, "facility" | "nodes" | "scope">>;
 
@@ -9,10 +8,11 @@ export async function listStudies(
   apiClient: ApiClient,
   workspaceId: string,
 ): Promise<StudySummary[]> {
-  const path = `/workspaces/${workspaceId}/studies`;
-  const response = await apiClient.get<{ studies?: StudySummary[] } | undefined>(path);
-  if (!response?.studies) throw new ApiError("unexpected_response", `${path} returned no studies`);
-  return response.studies;
+  const { studies } = await apiClient.get<{ studies: StudySummary[] }>(
+    `/workspaces/${workspaceId}/studies`,
+    { expectedField: "studies" },
+  );
+  return studies;
 }
 
 export function createStudy(
@@ -31,15 +31,10 @@ export function restoreStudy(apiClient: ApiClient, studyId: string): Promise<Stu
   return apiClient.post(`/studies/${studyId}/restore`);
 }
 
-export async function fetchChanges(
+export function fetchChanges(
   apiClient: ApiClient,
   studyId: string,
   params: { afterSequence: number; fromTreeSize: number | undefined },
 ): Promise<StudyChanges> {
-  const path = `/studies/${studyId}/changes`;
-  const page = await apiClient.get<StudyChanges | undefined>(path, { params });
-  if (typeof page?.sequence !== "number") {
-    throw new ApiError("unexpected_response", `${path} returned no sequence`);
-  }
-  return page;
+  return apiClient.get(`/studies/${studyId}/changes`, { params, expectedField: "checkpoint" });
 }

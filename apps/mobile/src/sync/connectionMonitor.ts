@@ -24,6 +24,7 @@ export function createConnectionMonitor(
 ): ConnectionMonitor {
   const { apiClient, foregroundMonitor, networkMonitor, getTime, reportError } = dependencies;
   let currentProbe: Promise<boolean> | null = null;
+  let hasLink = true;
   let failureCount = 0;
   let interruptionCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -57,6 +58,12 @@ export function createConnectionMonitor(
   }
 
   function handleLinkChange(isConnected: boolean): void {
+    if (isConnected === hasLink) {
+      // Android repeats the event when the signal's strength changes, and when a portal is passed.
+      if (!store.getState().ui.isOnline) void checkHealth();
+      return;
+    }
+    hasLink = isConnected;
     interruptionCount += 1;
     failureCount = 0;
     if (!isConnected) store.dispatch(setIsOnline(false));
@@ -86,9 +93,7 @@ export function createConnectionMonitor(
     clearTimeout(timer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   });
-  networkMonitor.getIsConnected().then((isConnected) => {
-    if (!isConnected) handleLinkChange(false);
-  }, reportError);
+  networkMonitor.getIsConnected().then(handleLinkChange, reportError);
 
   return { checkHealth, getInterruptionCount: () => interruptionCount };
 }

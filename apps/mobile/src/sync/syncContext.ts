@@ -26,5 +26,5 @@ export type UserContext = SyncContext & {
 
 /** Runs each of `cleanups` when `signal` aborts. */
 export function addAbortListeners(signal: AbortSignal, ...cleanups: (() => void)[]): void {
-  for (const cleanup of cleanups) signal.addEventListener("abort", () => cleanup());
+  signal.addEventListener("abort", () => cleanups.forEach((cleanup) => cleanup()));
 }

@@ -133,9 +133,9 @@ export function createUserScope(
     synchronize,
     fetchStudy: studySync.fetchStudy,
     fetchStudies: (workspaceId) => fetchStudiesAndRetainVanished(context, workspaceId),
-    refreshStudy(studyId) {
+    async refreshStudy(studyId) {
       void invalidation.refetchStudyLists();
-      return studySync.refreshStudy(studyId);
+      await studySync.refreshStudy(studyId);
     },
   };
 }

@@ -26,7 +26,8 @@ export function createTestDependencies(
       createHash("sha256").update(bytes).digest("hex"),
     ),
     billingService: {
-      getEntitlement: (workspaceId) => apiClient.get(`/workspaces/${workspaceId}/entitlement`),
+      getEntitlement: (workspaceId) =>
+        apiClient.get(`/workspaces/${workspaceId}/entitlement`, { expectedField: "effectivePlan" }),
       openManage: async () => {},
     },
     photoUploader: { uploadFile: () => Promise.reject(new Error("Network request failed")) },

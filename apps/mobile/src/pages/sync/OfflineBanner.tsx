@@ -14,14 +14,25 @@ import { useTheme } from "../../theme/useTheme";
 import { ClockWarning } from "./ClockWarning";
 import { useBannerContent } from "./useBannerContent";
 
+type OfflineBannerProps = { studyId?: string };
+
 /** Says what has not synced, in one study or in all, and opens the sync screen. */
-export function OfflineBanner({ studyId }: { studyId?: string }): ReactNode {
+export function OfflineBanner({ studyId }: OfflineBannerProps): ReactNode {
+  return (
+    <>
+      <SyncStatusButton studyId={studyId} />
+      <ClockWarning />
+    </>
+  );
+}
+
+function SyncStatusButton({ studyId }: OfflineBannerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const counts = useOutboxCounts(studyId);
   const content = useBannerContent(studyId, counts);
-  if (!content) return <ClockWarning />;
+  if (!content) return null;
 
   const { title, message, icon, tone, isSolid } = content;
   const { background, foreground } = getToneColors(tone, isSolid);

@@ -6,7 +6,7 @@ import { Card } from "../../components/Card";
 import { IconContainer } from "../../components/IconContainer";
 import { ListItem } from "../../components/ListItem";
 import type { QuarantinedItem } from "../../domain/OutboxItem";
-import { copyText } from "./copyText";
+import { copyText } from "../../components/copyText";
 
 type QuarantinedItemCardProps = { item: QuarantinedItem; onDiscard: (id: string) => void };
 

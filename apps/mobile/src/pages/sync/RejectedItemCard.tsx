@@ -11,7 +11,7 @@ import type { OutboxError, OutboxItem } from "../../domain/OutboxItem";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useOutbox } from "../../hooks/useOutbox";
 import { ConflictComparison } from "./ConflictComparison";
-import { copyText } from "./copyText";
+import { copyText } from "../../components/copyText";
 import {
   formatCause,
   formatItemOrigin,
@@ -81,7 +81,7 @@ export const RejectedItemCard = memo(function RejectedItemCard({
             key={action}
             label={t(`sync.action.${action}`)}
             variant={index === resolutions.length - 1 ? "secondary" : "outlined"}
-            icon={action === "retry" ? "RotateLeft" : undefined}
+            icon={action === "retry" ? "Refresh" : undefined}
             onPress={() => void retryItem(item.id, replacement).catch(showErrorToast)}
           />
         ))}

@@ -72,7 +72,7 @@ export function SyncScreen(): ReactNode {
           <Button
             label={t("sync.action.retryAll")}
             variant="surface"
-            icon="RotateLeft"
+            icon="Refresh"
             onPress={() => void retryAllItems().catch(showErrorToast)}
           />
         </ButtonRow>

@@ -6,7 +6,7 @@ import { ListItem } from "../../components/ListItem";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import type { OutboxItem } from "../../domain/OutboxItem";
-import { copyText } from "./copyText";
+import { copyText } from "../../components/copyText";
 import { formatItemOrigin, formatItemText, formatItemTitle } from "./describeOutboxItem";
 import { OutboxItemBadge } from "./OutboxItemBadge";
 import { OutboxItemIcon } from "./OutboxItemIcon";

@@ -1,4 +1,4 @@
-import type { Mutation } from "@hazroom/domain/schemas/mutation";
+import type { MutationInput } from "@hazroom/domain/schemas/mutation";
 import type { Attendance } from "@hazroom/domain/schemas/session";
 import type { OutboxError, OutboxItem } from "../../domain/OutboxItem";
 import { sync } from "../../i18n/en/sync";
@@ -53,7 +53,7 @@ function formatMark({ present, role }: Pick<Attendance, "present" | "role">): st
   return i18n.t("sync.value.presentAs", { role: i18n.t(`sync.value.role.${role}`) });
 }
 
-function formatMainLines({ type, data }: Mutation): string[] {
+function formatMainLines({ type, data }: MutationInput): string[] {
   switch (type) {
     case "session.start":
       return [formatLongDate(data.date)];
@@ -98,7 +98,7 @@ export function formatItemText(item: OutboxItem): string {
 }
 
 /** The server's values for the fields that `mutation` sets, in the form of `formatItemText`. */
-export function formatConflictingText({ data }: Mutation, current: Values): string {
+export function formatConflictingText({ data }: MutationInput, current: Values): string {
   const lines =
     "changes" in data
       ? formatFields(

@@ -53,7 +53,12 @@ export async function downloadStudy(
   let epoch = known?.epoch ?? 0;
   let base = loadedStudy?.epoch === epoch ? loadedStudy : undefined;
 
-  let download = await fetchPages(context, studyId, base?.sequence ?? 0, known?.checkpoint);
+  // Records that came with an invalid signature put the cache ahead of the stored checkpoint.
+  const getTreeSize = (checkpoint?: string): number =>
+    readTreeHead(checkpoint, studyId)?.treeSize ?? 0;
+  const newest = getTreeSize(base?.checkpoint) > getTreeSize(known?.checkpoint) ? base : known;
+
+  let download = await fetchPages(context, studyId, base?.sequence ?? 0, newest?.checkpoint);
   if (!download.isConsistent && known) {
     epoch = await adoptContradictingHistory(context, known, base, download.serverCheckpoint);
     base = undefined;

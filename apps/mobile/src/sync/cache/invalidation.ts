@@ -1,3 +1,4 @@
+import { invalidateAfterChange } from "../../api/queryClient";
 import { ACCOUNT_QUERY_KEY } from "../../services/accountQueries";
 import { createRetryScheduler } from "../retryScheduler";
 import type { UserContext } from "../syncContext";
@@ -19,7 +20,9 @@ export function createInvalidation(context: UserContext, studySync: StudySync): 
   const { queryClient } = context;
 
   const refetchStudyLists = (): Promise<void> =>
-    queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.dependsOnStudies === true });
+    invalidateAfterChange(queryClient, {
+      predicate: ({ meta }) => meta?.dependsOnStudies === true,
+    });
 
   const requestStudyListRefetch = createRetryScheduler(context, async () => {
     await refetchStudyLists();
@@ -29,20 +32,24 @@ export function createInvalidation(context: UserContext, studySync: StudySync): 
 
   /** A closed study is fetched when it is opened, or by the prefetch that follows the list. */
   function refreshIfObserved(studyId: string, sequence?: number): void {
-    if (isStudyObserved(queryClient, studyId)) {
+    const filters = { queryKey: getStudyQueryKey(studyId) };
+    // A running fetch would end by marking its older data as fresh.
+    if (isStudyObserved(queryClient, studyId) || queryClient.isFetching(filters) > 0) {
       void studySync.refreshStudy(studyId, sequence);
     } else {
-      void queryClient.invalidateQueries({ queryKey: getStudyQueryKey(studyId) });
+      void queryClient.invalidateQueries(filters);
     }
   }
 
   function invalidateAccount(): void {
-    void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+    void invalidateAfterChange(queryClient, { queryKey: ACCOUNT_QUERY_KEY });
   }
 
   return {
     invalidateAll() {
-      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== "study" });
+      void invalidateAfterChange(queryClient, {
+        predicate: ({ queryKey }) => queryKey[0] !== "study",
+      });
       for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: ["study"] })) {
         refreshIfObserved(String(queryKey[1]));
       }
@@ -50,7 +57,7 @@ export function createInvalidation(context: UserContext, studySync: StudySync): 
     invalidateAccount,
     invalidateWorkspace(workspaceId) {
       invalidateAccount();
-      void queryClient.invalidateQueries({
+      void invalidateAfterChange(queryClient, {
         predicate: ({ queryKey }) => queryKey[1] === workspaceId,
       });
     },

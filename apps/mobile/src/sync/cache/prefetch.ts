@@ -13,7 +13,7 @@ import { createRetryScheduler, type TaskResult } from "../retryScheduler";
 import { getUserCachePrefix, listCachedStudyIds } from "../storageKeys";
 import { runWithStudyLock } from "../studyLock";
 import { addAbortListeners, type UserContext } from "../syncContext";
-import { getStudiesQueryOptions, getStudyQueryKey, listCachedSummaries } from "./studyQueries";
+import { getCachedStudy, getStudiesQueryOptions, listCachedSummaries } from "./studyQueries";
 import { deleteStudy, readStudyManifest } from "./studyStorage";
 import type { StudySync } from "./studySync";
 
@@ -49,17 +49,19 @@ async function deleteInaccessibleData(
 ): Promise<void> {
   const { checkpointStore, imageCache, queryClient, storage, userId } = context;
   const workspaceIds = account.workspaces.map(({ id }) => id);
-  const removedIds = new Set<unknown>(
+  const removedIds = new Set(
     previousAccount?.workspaces.map(({ id }) => id).filter((id) => !workspaceIds.includes(id)),
   );
-  for (const studyId of listCachedStudyIds(await storage.getKeys(getUserCachePrefix(userId)))) {
-    const known = await checkpointStore.readCheckpoint(studyId);
-    if (known && workspaceIds.includes(known.workspaceId)) continue;
-    removedIds.add(studyId);
-    await runWithStudyLock(context, studyId, () => deleteStudy(context, studyId));
+  for (const known of Object.values(checkpointStore.getState().checkpointByStudyId)) {
+    if (!workspaceIds.includes(known.workspaceId)) removedIds.add(known.studyId);
+  }
+  const storedIds = listCachedStudyIds(await storage.getKeys(getUserCachePrefix(userId)));
+  for (const id of removedIds) {
+    if (!storedIds.includes(id) && !getCachedStudy(queryClient, id)) continue;
+    await runWithStudyLock(context, id, () => deleteStudy(context, id));
   }
   queryClient.removeQueries({
-    predicate: ({ queryKey }) => queryKey[0] !== "study" && removedIds.has(queryKey[1]),
+    predicate: ({ queryKey }) => queryKey[0] !== "study" && removedIds.has(queryKey[1] as string),
   });
   await imageCache.retainWorkspaces(workspaceIds);
 }
@@ -76,8 +78,8 @@ export function startPrefetch(context: UserContext, { refreshStudy }: StudySync)
       if (signal.aborted || !store.getState().ui.isOnline) break;
       if (fetchedSequenceByStudyId.get(id) === sequence) continue;
       if ((await readStudyManifest(context, id))?.sequence === sequence) continue;
-      await refreshStudy(id, sequence);
-      if (queryClient.getQueryState(getStudyQueryKey(id))?.error) isComplete = false;
+      const error = await refreshStudy(id, sequence);
+      if (error) isComplete = false;
       else fetchedSequenceByStudyId.set(id, sequence);
     }
     return { isComplete };

@@ -92,9 +92,13 @@ export async function startQueryPersistence(context: UserContext): Promise<void>
       throw error;
     }
   });
-  const unsubscribe = context.queryClient.getQueryCache().subscribe((event) => {
-    const hasNewData = event.type === "updated" && event.action.type === "success";
-    if ((hasNewData || event.type === "removed") && isPersisted(event.query)) requestSave();
+  const savedDataByQuery = new WeakMap<object, unknown>();
+  const unsubscribe = context.queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!isPersisted(query) || (type !== "updated" && type !== "removed")) return;
+    // Structural sharing keeps the data's identity when a refetch returns the same content.
+    if (type === "updated" && savedDataByQuery.get(query) === query.state.data) return;
+    savedDataByQuery.set(query, query.state.data);
+    requestSave();
   });
   addAbortListeners(context.signal, unsubscribe);
 }

@@ -1,7 +1,13 @@
 import { CancelledError } from "@tanstack/react-query";
+import { hasErrorCode } from "../../api/ApiError";
+import { invalidateAfterChange } from "../../api/queryClient";
 import type { CachedStudy } from "../../domain/StudyView";
 import { ensureKeysPinned, recordCheckpoint } from "../integrity/checkpointVerification";
-import { removeCachedItems, requeueLostItems } from "../outbox/confirmedItems";
+import {
+  removeCachedItems,
+  removeUncacheableItems,
+  requeueLostItems,
+} from "../outbox/confirmedItems";
 import type { OutboxRepository } from "../outbox/outboxRepository";
 import type { TaskResult } from "../retryScheduler";
 import { runWithStudyLock } from "../studyLock";
@@ -18,9 +24,9 @@ export type StudySync = {
   fetchStudy: (studyId: string) => Promise<CachedStudy>;
   /**
    * Resolves after a fetch that started after the call, or a running one that advanced the cache
-   * to `sequence`. A failure is left in the query's state.
+   * to `sequence`. The result is that fetch's error, or null.
    */
-  refreshStudy: (studyId: string, sequence?: number) => Promise<void>;
+  refreshStudy: (studyId: string, sequence?: number) => Promise<Error | null>;
   /** Fetches each study that has confirmed items, which takes them out of the outbox. */
   fetchConfirmedItems: () => Promise<TaskResult>;
 };
@@ -38,7 +44,7 @@ export function createStudySync(context: UserContext, outbox: OutboxRepository):
 
     queryClient.setQueryData(getStudyQueryKey(studyId), study);
     if (previousStudy && study !== previousStudy) {
-      void queryClient.invalidateQueries({
+      void invalidateAfterChange(queryClient, {
         predicate: ({ queryKey }) => queryKey[0] !== "study" && queryKey[1] === studyId,
       });
     }
@@ -66,9 +72,13 @@ export function createStudySync(context: UserContext, outbox: OutboxRepository):
     });
   }
 
-  async function refreshStudy(studyId: string, sequence = Infinity): Promise<void> {
+  async function refreshStudy(studyId: string, sequence = Infinity): Promise<Error | null> {
     const options = { ...getStudyQueryOptions(studyId, fetchStudy), staleTime: 0 };
-    const joinOrStartFetch = (): Promise<unknown> => queryClient.query(options).catch(() => null);
+    const joinOrStartFetch = (): Promise<Error | null> =>
+      queryClient.query(options).then(
+        () => null,
+        (error: Error) => error,
+      );
     const hasSequence = (): boolean =>
       (getCachedStudy(queryClient, studyId)?.sequence ?? 0) >= sequence;
 
@@ -76,9 +86,9 @@ export function createStudySync(context: UserContext, outbox: OutboxRepository):
     const hadSequence = hasSequence();
     if (queryClient.getQueryState(options.queryKey)?.fetchStatus === "fetching") {
       await joinOrStartFetch();
-      if (hasSequence() && !hadSequence) return;
+      if (hasSequence() && !hadSequence) return null;
     }
-    if (!signal.aborted) await joinOrStartFetch();
+    return signal.aborted ? null : joinOrStartFetch();
   }
 
   async function fetchConfirmedItems(): Promise<TaskResult> {
@@ -91,9 +101,12 @@ export function createStudySync(context: UserContext, outbox: OutboxRepository):
       );
     }
     for (const [studyId, sequence] of sequenceByStudyId) {
-      await refreshStudy(studyId, sequence);
+      const error = await refreshStudy(studyId, sequence);
       // The fetch holds the lock until it has stored the study and removed the items.
       await runWithStudyLock(context, studyId, () => Promise.resolve());
+      if (hasErrorCode(error, "not_found")) {
+        await removeUncacheableItems(context, outbox, studyId);
+      }
     }
     return { isComplete: outbox.getItems().every(({ status }) => status.state !== "confirmed") };
   }

@@ -1,3 +1,4 @@
+import type { ValidationIssue } from "@hazroom/domain/errors";
 import type { ApiError } from "../../api/ApiError";
 
 /**
@@ -11,13 +12,20 @@ export type FailureKind = "unreachable" | "throttled" | "transient" | "server_er
 
 const AUTHENTICATION_STATUSES = [401, 407, 511];
 
-export function classifyFailure({ code, status }: ApiError, isHealthy: boolean): FailureKind {
+/** A body that was cut short cannot be parsed, which the server reports with an empty path. */
+function wasDamagedInTransit({ code, details }: ApiError): boolean {
+  const issues = (details?.issues ?? []) as ValidationIssue[];
+  return code === "checksum_mismatch" || issues.some(({ path }) => path === "");
+}
+
+export function classifyFailure(error: ApiError, isHealthy: boolean): FailureKind {
+  const { code, status } = error;
   if (!isHealthy) return "unreachable";
   if (status === null) return "transient";
   if (AUTHENTICATION_STATUSES.includes(status)) return "unreachable";
   if (status === 429 || status === 503) return "throttled";
   if (status === 500) return "server_error";
-  if (status < 400 || status > 500 || code === "checksum_mismatch") return "transient";
+  if (status < 400 || status > 500 || wasDamagedInTransit(error)) return "transient";
   // A proxy's refusal may have ended before the health check, so one alone rejects nothing.
   return code === "unexpected_response" ? "server_error" : "refused";
 }

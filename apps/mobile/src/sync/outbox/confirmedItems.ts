@@ -2,7 +2,7 @@ import type { Photo } from "@hazroom/domain/schemas/photo";
 import type { OutboxItem, PhotoItem } from "../../domain/OutboxItem";
 import type { CachedStudy } from "../../domain/StudyView";
 import type { UserContext } from "../syncContext";
-import { type OutboxRepository, updateStatuses } from "./outboxRepository";
+import type { OutboxRepository } from "./outboxRepository";
 
 export function isConfirmedUpTo({ status }: OutboxItem, sequence: number): boolean {
   return status.state === "confirmed" && status.sequence <= sequence;
@@ -34,6 +34,21 @@ export async function removeCachedItems(
   if (cachedIds.length > 0) await outbox.removeItems(cachedIds);
 }
 
+/** Removes the confirmed items of a study that the user can no longer read, and so cannot cache. */
+export async function removeUncacheableItems(
+  { fileStore }: UserContext,
+  outbox: OutboxRepository,
+  studyId: string,
+): Promise<void> {
+  const items = outbox
+    .getItems()
+    .filter((item) => item.studyId === studyId && item.status.state === "confirmed");
+  for (const item of items) {
+    if (item.kind === "photo") await fileStore.deleteFile(item.photo.filePath);
+  }
+  await outbox.removeItems(items.map(({ id }) => id));
+}
+
 /**
  * Queues again what the server had confirmed before a fetch, if that fetch found a shorter or a
  * different log. Whatever the server still has, it recognises as a replay.
@@ -52,5 +67,7 @@ export async function requeueLostItems(
       .map(({ id }) => id),
   );
   if (lostIds.size === 0) return;
-  await updateStatuses(outbox, ({ id }) => (lostIds.has(id) ? { state: "pending" } : undefined));
+  await outbox.recordDelivery((id) =>
+    lostIds.has(id) ? { status: { state: "pending" } } : undefined,
+  );
 }

@@ -1,10 +1,10 @@
 import { ApiError } from "../../api/ApiError";
-import type { DeliveryStatus, MutationItem, OutboxError } from "../../domain/OutboxItem";
+import type { MutationItem, OutboxError } from "../../domain/OutboxItem";
 import { type MutationResult, sendMutations } from "../../services/mutations";
 import type { UserContext } from "../syncContext";
 import { classifyFailure } from "./classifyFailure";
 import type { Queue, SendOutcome } from "./drainQueue";
-import { type OutboxRepository, updateStatuses } from "./outboxRepository";
+import type { DeliveryUpdate, OutboxRepository } from "./outboxRepository";
 import { selectBatch } from "./selectBatch";
 
 /** The server errors in a row after which a batch is halved, or its only item is rejected. */
@@ -13,22 +13,22 @@ const MAX_SERVER_ERRORS = 3;
 /** The search for the item of one study that makes the server fail. */
 type Bisection = { errorCount: number; suspectIds: Set<string> };
 
-function createRejection({ code, details }: OutboxError): DeliveryStatus {
-  return { state: "rejected", error: { code, details } };
+function createRejection({ code, details }: OutboxError): DeliveryUpdate {
+  return { status: { state: "rejected", error: { code, details } } };
 }
 
-function getStatus(result: MutationResult, sequence: number): DeliveryStatus {
+function createUpdate(result: MutationResult, sequence: number): DeliveryUpdate {
   return result.status === "rejected"
     ? createRejection(result.error)
-    : { state: "confirmed", sequence };
+    : { status: { state: "confirmed", sequence } };
 }
 
 export function createMutationQueue(context: UserContext, outbox: OutboxRepository): Queue {
   const { apiClient, connectionMonitor, token } = context;
   const bisectionByStudyId = new Map<string, Bisection>();
 
-  async function settleItems(statusById: Map<string, DeliveryStatus>): Promise<SendOutcome> {
-    await updateStatuses(outbox, ({ id }) => statusById.get(id));
+  async function settleItems(updateById: Map<string, DeliveryUpdate>): Promise<SendOutcome> {
+    await outbox.recordDelivery((id) => updateById.get(id));
     return { status: "progressed" };
   }
 
@@ -76,7 +76,7 @@ export function createMutationQueue(context: UserContext, outbox: OutboxReposito
         const { results, sequence } = await sendMutations(apiClient, studyId, mutations, token);
         bisection.errorCount = 0;
         return await settleItems(
-          new Map(results.map((result) => [result.id, getStatus(result, sequence)])),
+          new Map(results.map((result) => [result.id, createUpdate(result, sequence)])),
         );
       } catch (error) {
         if (error instanceof ApiError) return handleFailure(error, studyId, batch, bisection);

@@ -1,11 +1,14 @@
 import type { StorageEntry } from "../../domain/KeyValueStorage";
-import type { OutboxItem, QuarantinedItem } from "../../domain/OutboxItem";
+import type { OutboxItem, PhotoItem, QuarantinedItem } from "../../domain/OutboxItem";
 import { type OutboxContent, setOutboxContent } from "../../redux/outboxSlice";
+import { mergeRecords } from "../cache/mergeChanges";
 import { getOutboxPrefix, OUTBOX_COUNTER_KEY, readEntries } from "../storageKeys";
 import type { UserContext } from "../syncContext";
 import { parseOutboxItem } from "./parseOutboxItem";
 
-/** One user's stored items. Every change is stored before the Redux store shows it. */
+export type DeliveryUpdate = Partial<Pick<PhotoItem, "status" | "retryCount">>;
+
+/** One user's stored items. An item is stored before the Redux store shows it. */
 export type OutboxRepository = {
   /** The items as last read or written, oldest first. */
   getItems: () => readonly OutboxItem[];
@@ -18,6 +21,8 @@ export type OutboxRepository = {
   saveItems: (
     computeChanges: (items: readonly OutboxItem[], nextOrder: number) => OutboxItem[],
   ) => Promise<void>;
+  /** Records the outcome of a request, for the items that are still queued, even with no space. */
+  recordDelivery: (getUpdate: (id: string) => DeliveryUpdate | undefined) => Promise<void>;
   removeItems: (ids: readonly string[]) => Promise<void>;
 };
 
@@ -64,24 +69,28 @@ export function createOutboxRepository(context: UserContext): OutboxRepository {
     });
   }
 
-  async function writeItems(changedItems: OutboxItem[], nextCounter: number): Promise<void> {
-    const itemById = new Map(content.items.map((item) => [item.id, item]));
+  function publishChanges(changedItems: OutboxItem[]): void {
+    publishContent(mergeRecords(content.items, changedItems), content.quarantinedItems);
+  }
+
+  function getLastOrder(): number {
+    return Math.max(counter, content.items.at(-1)?.order ?? 0);
+  }
+
+  async function writeItems(items: OutboxItem[]): Promise<void> {
+    const nextCounter = getLastOrder() + Math.max(1, items.length);
     const entries: StorageEntry[] = [
       [OUTBOX_COUNTER_KEY, String(nextCounter)],
-      ...changedItems.map((item): StorageEntry => [prefix + item.id, JSON.stringify(item)]),
+      ...items.map((item): StorageEntry => [prefix + item.id, JSON.stringify(item)]),
     ];
-    try {
-      await cacheEvictor.writeWithEviction(() => storage.setItems(entries));
-    } catch (error) {
-      // iOS keeps the values of a failed write in memory, and would store them with a later one.
-      const newItems = changedItems.filter(({ id }) => !itemById.has(id));
-      await storage.removeItems(newItems.map(({ id }) => prefix + id)).catch(() => undefined);
-      throw error;
-    }
+    await cacheEvictor.writeWithEviction(() => storage.setItems(entries));
     counter = nextCounter;
-    for (const item of changedItems) itemById.set(item.id, item);
-    publishContent([...itemById.values()], content.quarantinedItems);
     tabChannel.publish("outbox");
+  }
+
+  /** A full device must still be able to empty its outbox. What it does not store, it replays. */
+  function writeItemsIfPossible(items: OutboxItem[]): Promise<void> {
+    return writeItems(items).catch(() => undefined);
   }
 
   return {
@@ -94,9 +103,29 @@ export function createOutboxRepository(context: UserContext): OutboxRepository {
 
     saveItems: (computeChanges) =>
       runTransaction(async () => {
-        const lastOrder = Math.max(counter, content.items.at(-1)?.order ?? 0);
+        const lastOrder = getLastOrder();
         const items = computeChanges(content.items, lastOrder + 1);
-        if (items.length > 0) await writeItems(items, lastOrder + items.length);
+        if (items.length === 0) return;
+        try {
+          await writeItems(items);
+        } catch (error) {
+          // iOS keeps the values of a failed write in memory, and stores them with a later one.
+          const newItems = items.filter(({ order }) => order > lastOrder);
+          await storage.removeItems(newItems.map(({ id }) => prefix + id)).catch(() => undefined);
+          throw error;
+        }
+        publishChanges(items);
+      }),
+
+    recordDelivery: (getUpdate) =>
+      runTransaction(async () => {
+        const items = content.items.flatMap((item) => {
+          const update = getUpdate(item.id);
+          return update ? [{ ...item, ...update }] : [];
+        });
+        if (items.length === 0) return;
+        await writeItemsIfPossible(items);
+        publishChanges(items);
       }),
 
     removeItems: (ids) =>
@@ -105,22 +134,7 @@ export function createOutboxRepository(context: UserContext): OutboxRepository {
         const isKept = ({ id }: { id: string }): boolean => !removedIds.has(id);
         await storage.removeItems(ids.map((id) => prefix + id));
         publishContent(content.items.filter(isKept), content.quarantinedItems.filter(isKept));
-        await storage.setItems([[OUTBOX_COUNTER_KEY, String(counter + 1)]]);
-        counter += 1;
-        tabChannel.publish("outbox");
+        await writeItemsIfPossible([]);
       }),
   };
-}
-
-/** Replaces the status of each item that is still in the outbox and for which one is returned. */
-export function updateStatuses(
-  outbox: OutboxRepository,
-  getStatus: (item: OutboxItem) => OutboxItem["status"] | undefined,
-): Promise<void> {
-  return outbox.saveItems((items) =>
-    items.flatMap((item) => {
-      const status = getStatus(item);
-      return status ? [{ ...item, status }] : [];
-    }),
-  );
 }

@@ -5,7 +5,7 @@ import { setUpload } from "../../redux/outboxSlice";
 import type { UserContext } from "../syncContext";
 import { classifyFailure } from "./classifyFailure";
 import type { Queue, SendOutcome } from "./drainQueue";
-import type { OutboxRepository } from "./outboxRepository";
+import type { DeliveryUpdate, OutboxRepository } from "./outboxRepository";
 import { uploadPhoto } from "./uploadPhoto";
 
 export function createPhotoQueue(
@@ -15,12 +15,8 @@ export function createPhotoQueue(
 ): Queue {
   const { connectionMonitor, signal, store } = context;
 
-  function updateItem(id: string, changes: Partial<PhotoItem>): Promise<void> {
-    return outbox.saveItems((items) =>
-      items.flatMap((item) =>
-        item.kind === "photo" && item.id === id ? [{ ...item, ...changes }] : [],
-      ),
-    );
+  function updateItem(id: string, update: DeliveryUpdate): Promise<void> {
+    return outbox.recordDelivery((itemId) => (itemId === id ? update : undefined));
   }
 
   async function failItem(id: string, { code, details }: OutboxError): Promise<SendOutcome> {

@@ -1,0 +1,316 @@
+import { expect, type Page } from "@playwright/test";
+import { getTile, takePhoto } from "../photos/photoActions";
+import type { TestApi, TestUser } from "../support/api";
+import { openStudy, openTab, signIn } from "../support/app";
+import {
+  chooseRole,
+  getAttendee,
+  getButton,
+  getListRow,
+  getTextbox,
+  openStudyTab,
+  parkQuestion,
+  submitDialog,
+} from "../workshop/workshopActions";
+import {
+  dropRequest,
+  loseResponse,
+  MUTATIONS_URL,
+  PHOTOS_URL,
+  respondWith,
+  restrictTo,
+} from "./faultProxy";
+import { createMarkInput, createSessionInput } from "./mutationInputs";
+import { emitForeground, getBanner, listStorageKeys, test } from "./proxyFixture";
+
+const CHAIR_NAME = "Amara Okonkwo";
+const WRITE_URL = /\/(mutations|photos)$/;
+
+/** The texts and captions that the study's log holds, oldest first. */
+async function listLoggedTexts(api: TestApi, { chair, study }) {
+  const events = await api.listEvents(chair, study.id);
+  return events.flatMap(({ payload: { record } }) => record.text ?? record.caption ?? []);
+}
+
+function getQuestionRow(page: Page, text: string) {
+  return getListRow(page, "Parked questions", text);
+}
+
+async function switchUser(page: Page, user: TestUser, expectedNotice: string) {
+  await page.goto("/app/settings");
+  await getButton(page, "Sign out").click();
+  await expect(page.getByRole("dialog")).toContainText(expectedNotice);
+  await submitDialog(page, "Sign out");
+  await signIn(page, user);
+}
+
+test("Scenario 1: the server commits and the response is lost", async ({
+  page,
+  api,
+  faultProxy,
+  workshop,
+}) => {
+  await openStudyTab(page, workshop.chair, workshop.study, "Parked");
+  faultProxy.intercept(restrictTo(MUTATIONS_URL, loseResponse), { blocksWebSockets: true });
+
+  await parkQuestion(page, "Is PSV-101 sized for fire?", CHAIR_NAME);
+  await expect.poll(() => faultProxy.listRequests(MUTATIONS_URL).length).toBeGreaterThan(1);
+  await expect(getQuestionRow(page, "sized for fire")).toContainText("Pending sync");
+  faultProxy.intercept();
+  await emitForeground(page);
+
+  await expect(getQuestionRow(page, "sized for fire")).not.toContainText("Pending sync");
+  expect(await listLoggedTexts(api, workshop)).toEqual(["Is PSV-101 sized for fire?"]);
+});
+
+test("Scenario 2: the app is killed while it sends", async ({
+  page,
+  context,
+  api,
+  faultProxy,
+  workshop,
+}) => {
+  await openStudyTab(page, workshop.chair, workshop.study, "Parked");
+  faultProxy.intercept(
+    restrictTo(WRITE_URL, async (request, forward) => {
+      if (MUTATIONS_URL.test(request.url)) await forward(request);
+      return new Promise(() => {});
+    }),
+  );
+  await parkQuestion(page, "Committed, not confirmed", CHAIR_NAME);
+  await parkQuestion(page, "Saved, not sent", CHAIR_NAME);
+  await openTab(page, "Photos");
+  await takePhoto(page, "Sent, not committed");
+  await expect.poll(() => faultProxy.listRequests(PHOTOS_URL).length).toBeGreaterThan(0);
+
+  await page.close();
+  faultProxy.intercept();
+  await (await context.newPage()).goto("/app/");
+
+  await expect
+    .poll(async () => (await listLoggedTexts(api, workshop)).sort())
+    .toEqual(["Committed, not confirmed", "Saved, not sent", "Sent, not committed"]);
+});
+
+test("Scenario 4: two tabs reconnect together", async ({
+  page,
+  context,
+  api,
+  faultProxy,
+  workshop,
+}) => {
+  await openStudyTab(page, workshop.chair, workshop.study, "Parked");
+  const secondTab = await context.newPage();
+  await secondTab.goto(page.url());
+  await expect(getButton(secondTab, "Park a question")).toBeVisible();
+  await context.setOffline(true);
+  await parkQuestion(page, "From the first tab", CHAIR_NAME);
+  await parkQuestion(secondTab, "From the second tab", CHAIR_NAME);
+  const tabs = [page, secondTab];
+  for (const tab of tabs) await expect(getBanner(tab)).toContainText("2 waiting");
+
+  await Promise.all([context.setOffline(false), ...tabs.map(emitForeground)]);
+
+  for (const tab of tabs) await expect(getQuestionRow(tab, "second tab")).toContainText("Q-2");
+  expect(await listLoggedTexts(api, workshop)).toEqual([
+    "From the first tab",
+    "From the second tab",
+  ]);
+  expect(faultProxy.listRequests(MUTATIONS_URL)).toHaveLength(1);
+});
+
+test("Scenario 5: a portal or a proxy answers", async ({ page, api, faultProxy, workshop }) => {
+  await openStudyTab(page, workshop.chair, workshop.study, "Parked");
+  faultProxy.intercept(restrictTo(/^(?!\/app\/)/, respondWith(200, "<h1>Guest Wi-Fi</h1>")), {
+    blocksWebSockets: true,
+  });
+  await parkQuestion(page, "Behind the portal", CHAIR_NAME);
+  await openTab(page, "Photos");
+  await takePhoto(page, "Corroded bolts");
+
+  for (const status of [200, 401, 403, 502]) {
+    faultProxy.intercept(respondWith(status, "<h1>Guest Wi-Fi</h1>"), { blocksWebSockets: true });
+    faultProxy.clearRequests();
+    await expect
+      .poll(() => emitForeground(page).then(() => faultProxy.listRequests(PHOTOS_URL).length))
+      .toBeGreaterThan(1);
+    await expect(getBanner(page)).toContainText(/You’re offline.*2 waiting/);
+    await expect(getTile(page, "Corroded bolts")).toContainText("Pending sync");
+  }
+  faultProxy.intercept();
+  await emitForeground(page);
+
+  await expect(getTile(page, "Corroded bolts")).toContainText("Uploaded");
+  await expect(getBanner(page)).toHaveCount(0);
+  await expect.poll(() => listLoggedTexts(api, workshop)).toHaveLength(2);
+});
+
+test("Scenario 9: the token expires with a full outbox", async ({
+  page,
+  context,
+  api,
+  workshop,
+}) => {
+  const { chair, study } = workshop;
+  await openStudyTab(page, chair, study, "Parked");
+  await context.setOffline(true);
+  await parkQuestion(page, "Before the token expired", CHAIR_NAME);
+  await openTab(page, "Photos");
+  await takePhoto(page, "Corroded bolts");
+  await expect(getBanner(page)).toContainText("2 waiting");
+  await chair.request("PUT", "/me/password", {
+    password: chair.password,
+    currentPassword: chair.password,
+  });
+
+  await context.setOffline(false);
+  await expect(page.getByText("Sign in again to sync 2 items")).toBeVisible();
+  expect(await listLoggedTexts(api, workshop)).toEqual([]);
+  await page.getByLabel("Password", { exact: true }).fill(chair.password);
+  await getButton(page, "Sign in").click();
+
+  await expect.poll(() => listLoggedTexts(api, workshop)).toHaveLength(2);
+});
+
+test("Scenario 10: another user signs in on the tablet", async ({
+  page,
+  api,
+  faultProxy,
+  workshop,
+}) => {
+  const { chair, workspace, study } = workshop;
+  const member = await api.addMember(chair, workspace, { displayName: "Tomas Lindqvist" });
+  await openStudyTab(page, chair, study, "Parked");
+  faultProxy.intercept(restrictTo(MUTATIONS_URL, dropRequest));
+  await parkQuestion(page, "By the chair", CHAIR_NAME);
+
+  await switchUser(page, member, "1 item hasn’t synced");
+  faultProxy.intercept();
+  await openStudy(page, study.title);
+  await openTab(page, "Parked");
+  await parkQuestion(page, "By the member", CHAIR_NAME);
+  await expect(getQuestionRow(page, "By the member")).toContainText("Q-1");
+  await expect(page.getByText("By the chair")).toHaveCount(0);
+  await switchUser(page, chair, "Studies are removed");
+
+  await expect
+    .poll(async () =>
+      (await api.listEvents(chair, study.id)).slice(1).map(({ actorId }) => actorId),
+    )
+    .toEqual([member.id, chair.id]);
+});
+
+test("Scenario 11: the study is archived meanwhile", async ({ page, context, api, workshop }) => {
+  const { chair, study } = workshop;
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await openStudyTab(page, chair, study, "Parked");
+  await context.setOffline(true);
+  await parkQuestion(page, "Worth keeping", CHAIR_NAME);
+  await parkQuestion(page, "Parked by mistake", CHAIR_NAME);
+  await chair.request("POST", `/studies/${study.id}/archive`);
+  await context.setOffline(false);
+
+  await expect(getBanner(page)).toContainText("2 failed");
+  await getBanner(page).click();
+  const mistake = page.getByRole("group").filter({ hasText: "Parked by mistake" });
+  await expect(mistake).toContainText("The study was archived before this arrived");
+  await getButton(mistake, "Copy text").click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain("Parked by mistake");
+  await getButton(mistake, "Discard").click();
+  await submitDialog(page, "Discard");
+  await chair.request("POST", `/studies/${study.id}/restore`);
+  await getButton(page, "Retry").click();
+
+  await expect(page.getByText("Everything is synced")).toBeVisible();
+  expect(await listLoggedTexts(api, workshop)).toEqual(["Worth keeping"]);
+});
+
+test("Scenario 13: two devices mark one person differently", async ({
+  page,
+  context,
+  api,
+  workshop,
+}) => {
+  const { chair, study } = workshop;
+  const start = createSessionInput();
+  await api.sendMutations(chair, study.id, [start]);
+  await openStudyTab(page, chair, study, "Sessions");
+  await expect(getAttendee(page, CHAIR_NAME)).toBeVisible();
+  await context.setOffline(true);
+  await chooseRole(page, CHAIR_NAME, "Chair");
+  await api.sendMutations(chair, study.id, [
+    createMarkInput(start.data.sessionId, { userId: chair.id }, "observer"),
+  ]);
+  await context.setOffline(false);
+
+  await expect(getBanner(page)).toContainText("Which should stand?");
+  await getBanner(page).click();
+  await expect(page.getByRole("group", { name: `Attendance: ${CHAIR_NAME}` })).toContainText(
+    /Theirs.*Present as observer.*Yours.*Present as chair/,
+  );
+  await getButton(page, "Use mine").click();
+
+  await expect(page.getByText("Everything is synced")).toBeVisible();
+  expect((await api.getStudy(chair, study.id)).attendances).toMatchObject([{ role: "chair" }]);
+});
+
+test("Scenario 16: storage is full", async ({ page, api, workshop }) => {
+  await openStudyTab(page, workshop.chair, workshop.study, "Parked");
+  const originalPut = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The quota has been exceeded.", "QuotaExceededError");
+    };
+    return put;
+  });
+  await getButton(page, "Park a question").click();
+  await getTextbox(page, "Question").fill("Typed on a full device");
+  await page.getByRole("radio", { name: CHAIR_NAME }).click();
+  await getButton(page, "Save question").click();
+
+  await expect(page.getByRole("dialog")).toContainText("This device has no space left");
+  await expect(getTextbox(page, "Question")).toHaveValue("Typed on a full device");
+  await originalPut.evaluate((put) => void (IDBObjectStore.prototype.put = put));
+  await submitDialog(page, "Save question");
+  await expect.poll(() => listLoggedTexts(api, workshop)).toEqual(["Typed on a full device"]);
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("Scenario 18: the app starts offline after a week", async ({
+    page,
+    context,
+    api,
+    faultProxy,
+    workshop,
+  }) => {
+    const { chair, study } = workshop;
+    await signIn(page, chair);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await expect
+      .poll(() => listStorageKeys(page))
+      .toContainEqual(expect.stringMatching(`${study.id}/manifest`));
+    await page.close();
+    faultProxy.intercept(dropRequest, { blocksWebSockets: true });
+    await context.clock.setSystemTime(Date.now() + 7 * 24 * 3_600_000);
+
+    const offlinePage = await context.newPage();
+    await offlinePage.goto("/app/");
+    await openStudy(offlinePage, study.title);
+    await openTab(offlinePage, "Photos");
+    await takePhoto(offlinePage, "A week later");
+    await expect(getBanner(offlinePage)).toContainText("1 waiting");
+    await offlinePage.reload();
+    await expect(getTile(offlinePage, "A week later")).toContainText("Pending sync");
+    faultProxy.intercept();
+    await emitForeground(offlinePage);
+
+    await expect.poll(() => listLoggedTexts(api, workshop)).toEqual(["A week later"]);
+    await expect(
+      offlinePage.getByRole("alert").filter({ hasText: "clock is 7 days fast" }),
+    ).toBeVisible();
+  });
+});
