@@ -35,11 +35,9 @@ export async function terminateConnections(
   await client.connect();
   try {
     await client.query(`${alterDatabase} false`);
-    await client.query(
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = $1 AND usename = current_user`,
-      [database],
-    );
+    const termination = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      WHERE datname = $1 AND usename = current_user`;
+    await waitUntil(async () => (await client.query(termination, [database])).rowCount === 0);
     await whileUnavailable?.();
   } finally {
     await client.query(`${alterDatabase} true`).finally(() => client.end());

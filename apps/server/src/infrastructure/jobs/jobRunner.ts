@@ -63,6 +63,9 @@ async function superviseRunner(
     pgPool: pool,
     concurrency: context.settings.jobConcurrency,
     noHandleSignals: true,
+    // Unless results are batched, a failure to store one is an unhandled rejection in the library,
+    // which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     events,
     logger: createQueueLogger(context),
     taskList: Object.fromEntries(
