@@ -10,7 +10,7 @@ import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Row";
 import { showErrorToast } from "../../../components/toast";
 import { useApiClient } from "../../../hooks/useApiClient";
-import { copyText } from "../../sync/copyText";
+import { copyText } from "../../../components/copyText";
 
 /** Offers the import template, and a prompt that makes a model answer in it. */
 export function TemplateActions({ nodes }: { nodes: readonly string[] }): ReactNode {
