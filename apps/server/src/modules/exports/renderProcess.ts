@@ -5,6 +5,8 @@ import type { Settings } from "../../settings";
 import type { RenderedFile, RenderRequest } from "./renderExport";
 
 const RENDER_TIMEOUT_MS = 30 * 60_000;
+/** By default V8 lets the heap reach four times its live size before it collects. */
+const HEAP_GROWTH_FLAG = "--heap-growing-percent=25";
 
 export type RenderTask = { settings: Settings; request: RenderRequest; outputPath: string };
 
@@ -12,7 +14,7 @@ export type RenderTask = { settings: Settings; request: RenderRequest; outputPat
 export function renderInChildProcess(task: RenderTask, signal: AbortSignal): Promise<RenderedFile> {
   const { path, execArgv } = resolveWorkerEntry(import.meta.url, "renderExport.worker");
   const child = fork(path, {
-    execArgv,
+    execArgv: [...execArgv, HEAP_GROWTH_FLAG],
     signal,
     timeout: RENDER_TIMEOUT_MS,
     stdio: ["ignore", "ignore", "pipe", "ipc"],

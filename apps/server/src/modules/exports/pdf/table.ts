@@ -1,6 +1,6 @@
 import type { Paginator } from "./Paginator";
-import { createSpacer, joinColumns, sumHeights, type Slice } from "./slices";
-import { COLORS, CONTENT_WIDTH, STYLES, type TextStyle } from "./theme";
+import { createSpacer, joinColumns, paintSlices, sumHeights, type Slice } from "./slices";
+import { COLORS, CONTENT_WIDTH, MAX_UNSPLIT_HEIGHT, STYLES, type TextStyle } from "./theme";
 
 /** A text in the default cell style or in its own. A null or empty text takes no line. */
 export type CellText = string | null | [text: string | null, style: TextStyle];
@@ -72,8 +72,18 @@ export function addTable<Row>(
   };
   const header = [headerBackground, ...titles, padding];
 
+  const layOutRecord = (row: Row): Slice[] => [
+    padding,
+    ...layOutRow((column) => column.getCell(row)),
+    divider,
+  ];
+
   paginator.addHeadingSlices(header);
   for (const row of rows) {
-    paginator.addBlock([padding, ...layOutRow((column) => column.getCell(row)), divider], header);
+    const slices = layOutRecord(row);
+    const height = sumHeights(slices);
+    // A row that is not split is laid out again when painted, so its lines are not held till then.
+    const deferredRow: Slice = { height, paint: (x, y) => paintSlices(layOutRecord(row), x, y) };
+    paginator.addBlock(height <= MAX_UNSPLIT_HEIGHT ? [deferredRow] : slices, header);
   }
 }

@@ -1,9 +1,10 @@
 import createBidi from "bidi-js";
-import { findFontPath } from "./fonts";
+import type { Font } from "fontkit";
+import { findFont } from "./fonts";
 import type { TextStyle } from "./theme";
 
 /** Characters that one font draws in one direction. */
-export type TextRun = { text: string; fontPath: string };
+export type TextRun = { text: string; font: Font };
 
 export type TextDirection = "ltr" | "rtl";
 
@@ -21,7 +22,7 @@ export function toPrintableText(text: string, variant: TextStyle["variant"]): st
     .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
     .replace(/[^\P{Cc}\n]/gu, " ")
     .replace(/\P{ASCII}/gu, (character) =>
-      findFontPath(character, variant)
+      findFont(character, variant)
         ? character
         : `[U+${character.codePointAt(0)?.toString(16).toUpperCase()}]`,
     );
@@ -39,9 +40,9 @@ export function splitRuns(
   variant: TextStyle["variant"],
   direction: TextDirection,
 ): TextRun[] {
-  const primaryFontPath = findFontPath("", variant) ?? "";
-  if (direction === "ltr" && findFontPath(line, variant) === primaryFontPath) {
-    return [{ text: line, fontPath: primaryFontPath }];
+  const primaryFont = findFont("", variant) as Font;
+  if (direction === "ltr" && findFont(line, variant) === primaryFont) {
+    return [{ text: line, font: primaryFont }];
   }
 
   const embedding = bidi.getEmbeddingLevels(line, direction);
@@ -52,10 +53,10 @@ export function splitRuns(
       mirroredCharacters.get(index) ?? String.fromCodePoint(line.codePointAt(index) ?? 0);
     // bidi-js counts UTF-16 units; the first half of a pair has already given the whole character.
     if (/\p{Cs}/u.test(character)) continue;
-    const fontPath = findFontPath(character, variant) ?? primaryFontPath;
+    const font = findFont(character, variant) ?? primaryFont;
     const lastRun = runs.at(-1);
-    if (lastRun?.fontPath === fontPath) lastRun.text += character;
-    else runs.push({ text: character, fontPath });
+    if (lastRun?.font === font) lastRun.text += character;
+    else runs.push({ text: character, font });
   }
   // fontkit shapes Arabic in logical order and then reverses the glyphs itself.
   return runs.map((run) =>
