@@ -85,7 +85,7 @@ export async function createServer(context: ServerContext): Promise<ApiServer> {
   registerJsonParser(server);
   await server.register(multipart);
 
-  await registerSecurityHeaders(server, settings.publicUrl);
+  await registerSecurityHeaders(server, settings);
   await registerAccessControl(server, context);
   await registerOpenApi(server, settings.publicUrl);
   for (const registerRoutes of ROUTE_MODULES) registerRoutes(server, context);

@@ -51,6 +51,7 @@ const Variables = Type.Object({
   RATE_LIMIT_PER_MINUTE: Type.Optional(Type.Integer({ minimum: 1 })),
   BILLING_PORTAL_URL: Type.Optional(HttpUrl),
   WORKSHEET_URL: Type.Optional(HttpUrl),
+  EXPO_PUBLIC_SENTRY_DSN: Type.Optional(HttpUrl),
   WEB_APP_DIRECTORY: OptionalString,
   SIGN_UP_EMAIL_DOMAINS: OptionalString,
   LOG_LEVEL: Type.Optional(LogLevel),
@@ -85,6 +86,8 @@ export type Settings = {
   rateLimitPerMinute: number;
   billingPortalUrl: string | null;
   worksheetUrl: string | null;
+  /** The one other origin that the browser app may connect to. */
+  crashReportOrigin: string | null;
   webAppDirectory: string | null;
   /** Lower case. An empty list allows any domain. */
   signUpEmailDomains: string[];
@@ -147,6 +150,7 @@ export function loadDatabaseUrl(environment: Environment): string {
 
 export function loadSettings(environment: Environment): Settings {
   const variables = parseVariables(Variables, environment);
+  const sentryDsn = variables.EXPO_PUBLIC_SENTRY_DSN;
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE ?? 10,
@@ -163,6 +167,7 @@ export function loadSettings(environment: Environment): Settings {
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE ?? 3000,
     billingPortalUrl: variables.BILLING_PORTAL_URL ?? null,
     worksheetUrl: variables.WORKSHEET_URL ?? null,
+    crashReportOrigin: sentryDsn ? new URL(sentryDsn).origin : null,
     webAppDirectory: variables.WEB_APP_DIRECTORY ? path.resolve(variables.WEB_APP_DIRECTORY) : null,
     signUpEmailDomains: parseList(variables.SIGN_UP_EMAIL_DOMAINS?.toLowerCase()),
     logLevel: variables.LOG_LEVEL ?? "info",

@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from "node:fs/promises";
 import { ConfigurationError, exitWithError } from "./configurationError";
 import type { ServerContext } from "./context";
 import { createRuntime, type RuntimeOptions } from "./createRuntime";
@@ -22,6 +23,16 @@ export type RunningServer = {
   close: () => Promise<void>;
 };
 
+async function assertStorageWritable({ storage }: Settings): Promise<void> {
+  if (storage.kind !== "directory") return;
+  try {
+    await mkdir(storage.directory, { recursive: true, mode: 0o700 });
+    await access(storage.directory, constants.W_OK);
+  } catch (error) {
+    throw new ConfigurationError(`Cannot write to DATA_DIRECTORY: ${(error as Error).message}`);
+  }
+}
+
 async function listen(server: ApiServer, { host, port }: Settings): Promise<string> {
   await server.ready();
   return server.listen({ host, port }).catch((error: Error) => {
@@ -39,6 +50,7 @@ export async function startServer(
   settings: Settings,
   options: StartOptions = {},
 ): Promise<RunningServer> {
+  await assertStorageWritable(settings);
   const runtime = await createRuntime(settings, options);
   const { context } = runtime;
   let server: ApiServer | undefined;

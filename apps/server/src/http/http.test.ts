@@ -55,6 +55,16 @@ describe("headers", () => {
     ).toBe(true);
   });
 
+  it("lets the browser app reach the crash-report server, if there is one", async () => {
+    const { anonymous } = await startOtherServer({
+      EXPO_PUBLIC_SENTRY_DSN: "https://key@sentry.example.com/7",
+    });
+
+    expect((await anonymous.get("/app/")).headers.get("content-security-policy")).toContain(
+      "connect-src 'self' blob: data: https://sentry.example.com;",
+    );
+  });
+
   it("answers a cross-origin preflight without a token, and lets the origin read a refusal", async () => {
     const origin = "https://worksheet.example.com";
     const preflight = await server.anonymous.request("OPTIONS", "/me", undefined, {

@@ -1,17 +1,17 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
+import helmet from "helmet";
+import type { Settings } from "../settings";
 import type { ApiServer } from "./apiServer";
 
 /** The longest preflight cache that Chromium honours. */
 const PREFLIGHT_MAX_AGE_SECONDS = 7_200;
 
-export async function registerSecurityHeaders(server: ApiServer, publicUrl: string): Promise<void> {
-  server.addHook("onRequest", (request, reply, done) => {
-    reply.header("x-request-id", request.id).header("cache-control", "no-store");
-    done();
-  });
-
-  await server.register(helmet, {
+export async function registerSecurityHeaders(
+  server: ApiServer,
+  { publicUrl, crashReportOrigin }: Settings,
+): Promise<void> {
+  // @fastify/helmet would build this middleware again for every request.
+  const setHelmetHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -24,7 +24,7 @@ export async function registerSecurityHeaders(server: ApiServer, publicUrl: stri
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "blob:", "data:"],
         fontSrc: ["'self'", "data:"],
-        connectSrc: ["'self'", "blob:", "data:"],
+        connectSrc: ["'self'", "blob:", "data:"].concat(crashReportOrigin ?? []),
         frameSrc: ["'self'"],
         frameAncestors: ["'self'"],
         formAction: ["'self'"],
@@ -33,6 +33,10 @@ export async function registerSecurityHeaders(server: ApiServer, publicUrl: stri
     },
     crossOriginResourcePolicy: { policy: "cross-origin" },
     strictTransportSecurity: publicUrl.startsWith("https:"),
+  });
+  server.addHook("onRequest", (request, reply, done) => {
+    reply.header("x-request-id", request.id).header("cache-control", "no-store");
+    setHelmetHeaders(request.raw, reply.raw, () => done());
   });
 
   // Any origin may call: credentials travel only in the Authorization header, which a browser never

@@ -74,6 +74,14 @@ it("restores a backup that verifies, has no usable credentials and admits what i
   expect((await client.post(`${studyPath}/audit-discrepancies`, { checkpoint })).status).toBe(201);
 });
 
+it("refuses to start with a DATA_DIRECTORY that it cannot write to", async () => {
+  const environment = { DATA_DIRECTORY: import.meta.filename };
+
+  await expect(startDeploymentServer(server.deployment, { environment })).rejects.toThrow(
+    "Cannot write to DATA_DIRECTORY",
+  );
+});
+
 it("starts with a new key only when the old one is retired, and then extends the same logs", async () => {
   const { admin, study } = await createStudyFixture(server);
   const oldVerifierKey = server.context.auditKeys.signer.verifierKey.text;

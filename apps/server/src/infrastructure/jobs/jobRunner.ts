@@ -7,8 +7,6 @@ import { createPool } from "../../database/connection";
 import { listLockedJobIds, recordHeartbeat, unlockJobsOfDeadRunners } from "./heartbeatRepository";
 import type { AnyJob } from "./job";
 
-/** One connection listens; the others fetch and complete jobs. A job uses `context.database`. */
-const POOL_SIZE = 3;
 const HEARTBEAT_INTERVAL_MS = 3_000;
 const RESTART_DELAY_MS = 1_000;
 /** A scheduled run that no process was up for is made up within this many milliseconds. */
@@ -106,7 +104,9 @@ export function startJobRunner(
   context: ServerContext,
   jobs: readonly AnyJob[],
 ): () => Promise<void> {
-  const pool = createPool(context.settings.databaseUrl, { size: POOL_SIZE });
+  const { databaseUrl, jobConcurrency } = context.settings;
+  // One connection listens, and the others fetch and complete jobs. A job uses `context.database`.
+  const pool = createPool(databaseUrl, { size: jobConcurrency + 1 });
   const controller = new AbortController();
   const { signal } = controller;
 

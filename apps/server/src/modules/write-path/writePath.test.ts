@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, it } from "vitest";
 import {
   addMember,
   createParkMutation,
+  createStudy,
   createStudyFixture,
   listEvents,
   sendMutations,
@@ -100,6 +101,23 @@ describe("appending", () => {
     );
 
     expect(await waitingRequest).toMatchObject([{ error: { code: "study_archived" } }]);
+  });
+
+  it("serves other studies while more writes wait for one study than the pool has connections", async () => {
+    const { admin, workspaceId, study } = await createStudyFixture(server);
+    const otherStudy = await createStudy(admin, workspaceId);
+    const target = { studyId: study.id, actor: OPERATOR_ACTOR };
+    let waitingWrites: Promise<unknown>[] = [];
+
+    const results = await writeStudy(server.context, target, () => {
+      waitingWrites = Array.from({ length: 20 }, () =>
+        writeStudy(server.context, target, () => null),
+      );
+      return sendMutations(admin, otherStudy.id, [createParkMutation()]);
+    });
+
+    await Promise.all(waitingWrites);
+    expect(results).toMatchObject([{ status: "applied" }]);
   });
 
   it("refuses a member who was deactivated after the request was authorised", async () => {

@@ -13,6 +13,7 @@ import type { Actor, MemberActor } from "../access/actor";
 import { insertEmptyLogHead, lockStudyHead } from "./logRepository";
 import { LogWriter, type AppendOptions, type WriteScope } from "./LogWriter";
 import { runWrite } from "./runWrite";
+import { runInStudyQueue } from "./studyQueue";
 
 const ACTIONS_ALLOWED_WHEN_ARCHIVED: readonly AuditAction[] = [
   "study.restored",
@@ -65,7 +66,7 @@ export function writeStudy<Result>(
   { studyId, actor }: { studyId: string; actor: Actor | MemberActor },
   write: (writer: StudyWrite) => Promise<Result> | Result,
 ): Promise<Result> {
-  return runWrite(context, async (scope) => {
+  async function lockAndWrite(scope: WriteScope): Promise<Result> {
     // Access was checked before the request's body arrived, which for an upload can be minutes ago.
     const membershipId = "membershipId" in actor ? actor.membershipId : null;
     const locked = await lockStudyHead(scope.transaction, studyId, membershipId);
@@ -73,7 +74,8 @@ export function writeStudy<Result>(
       throw createNotFoundError("study", studyId);
     }
     return write(new StudyWriter(scope, locked.head, actor, locked.study, false));
-  });
+  }
+  return runInStudyQueue(studyId, () => runWrite(context, lockAndWrite));
 }
 
 /** Stores a new study, whose log starts with a creation event that has the study's id. */
