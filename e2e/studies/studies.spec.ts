@@ -47,7 +47,10 @@ test("a half-typed study survives rotation, dismissal and a restart, until it is
 
   await page.setViewportSize(VIEWPORTS.phone);
   await expect(title).toHaveValue("Amine unit");
-  await page.keyboard.press("Escape");
+  await page.getByRole("heading", { name: "New study" }).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 600, { steps: 3 });
+  await page.mouse.up();
   await expect(plusButton).toBeFocused();
   await page.reload();
   await plusButton.click();

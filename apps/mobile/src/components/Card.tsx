@@ -27,7 +27,7 @@ export function Card({
   ...columnProps
 }: CardProps): ReactNode {
   const surfaceStyles = useSurfaceStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const isSurface = variant === "surface";
 
   return (
@@ -44,7 +44,7 @@ export function Card({
     >
       {title !== undefined && (
         <Row isWrapping>
-          <Column gap={2} style={styles.heading}>
+          <Column gap={2} style={[styles.heading, hasLargeText && styles.wideHeading]}>
             <Text variant={isSurface ? "titleLarge" : "titleMedium"} isHeading>
               {title}
             </Text>
@@ -58,4 +58,7 @@ export function Card({
   );
 }
 
-const styles = StyleSheet.create({ heading: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  wideHeading: { flexBasis: 240 },
+});

@@ -1,19 +1,14 @@
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "./Card";
 import { Column } from "./Column";
+import { copyText } from "./copyText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
-import { showErrorToast, showToast } from "./toast";
 
 export function CopyableValue({ label, value }: { label: string; value: string }): ReactElement {
   const { t } = useTranslation();
-
-  async function copyValue(): Promise<void> {
-    if (await setStringAsync(value)) showToast({ title: t("common.copied"), icon: "Copy" });
-  }
 
   return (
     <Card variant="inset" padding={12}>
@@ -27,7 +22,7 @@ export function CopyableValue({ label, value }: { label: string; value: string }
         <IconButton
           icon="Copy"
           label={t("settings.copyLabel", { label })}
-          onPress={() => void copyValue().catch(showErrorToast)}
+          onPress={() => copyText(value)}
         />
       </Row>
     </Card>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useDependencies } from "../hooks/useDependencies";
 import { formatDate } from "../i18n/formatDate";
 import { INPUT_TEXT } from "../theme/typography";
@@ -47,7 +47,8 @@ export function DateField({
           isClearable && styles.beforeButton,
         ]}
       >
-        <Icon name={mode === "date" ? "Calendar" : "Clock"} />
+        {/* A browser's date input has its own icon. */}
+        {Platform.OS !== "web" && <Icon name={mode === "date" ? "Calendar" : "Clock"} />}
         <DateInput
           label={fieldProps.label}
           mode={mode}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Pressable, StyleSheet, View } from "react-native";
+import { Animated, Platform, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles } from "../theme/createStyles";
@@ -17,6 +17,7 @@ import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 import { useSurfaceStyles } from "./surfaceStyles";
 import { Text } from "./Text";
+import { useSheetDrag } from "./useSheetDrag";
 
 type DialogProps = {
   title: string;
@@ -63,7 +64,8 @@ export function DialogContent({
   const insets = useSafeAreaInsets();
   const { isCompact, gutter } = useLayout();
   const entrance = useAnimatedTransition(1, { durationMs: 200, initialValue: 0 });
-  const translateY = entrance.interpolate({
+  const { dragOffset, dragHandlers } = useSheetDrag(onClose);
+  const entranceOffset = entrance.interpolate({
     inputRange: [0, 1],
     outputRange: [isCompact ? 64 : 18, 0],
   });
@@ -99,33 +101,35 @@ export function DialogContent({
                 ? [styles.sheet, { paddingBottom: insets.bottom + 16 }]
                 : { maxWidth: isWide ? 820 : 540 },
               !isScrollable && styles.fixedHeight,
-              { transform: [{ translateY }] },
+              { transform: [{ translateY: Animated.add(entranceOffset, dragOffset) }] },
             ]}
           >
-            {isCompact && <View style={styles.handle} />}
-            {!icon && (
-              <Row justify="space-between" style={horizontalPadding}>
-                <Text
-                  variant={isCompact ? "titleLarge" : "headline"}
-                  isHeading
-                  numberOfLines={4}
-                  maxFontSizeMultiplier={1.5}
-                >
-                  {title}
-                </Text>
-                <View style={styles.headerAction}>
-                  {headerAction ??
-                    (!actions && (
-                      <IconButton
-                        icon="CloseCircle"
-                        label={t("common.close")}
-                        variant="plain"
-                        onPress={onClose}
-                      />
-                    ))}
-                </View>
-              </Row>
-            )}
+            <View {...(isCompact && dragHandlers)} style={isCompact && styles.dragArea}>
+              {isCompact && <View style={styles.handle} />}
+              {!icon && (
+                <Row justify="space-between" style={horizontalPadding}>
+                  <Text
+                    variant={isCompact ? "titleLarge" : "headline"}
+                    isHeading
+                    numberOfLines={4}
+                    maxFontSizeMultiplier={1.5}
+                  >
+                    {title}
+                  </Text>
+                  <View style={styles.headerAction}>
+                    {headerAction ??
+                      (!actions && (
+                        <IconButton
+                          icon="CloseCircle"
+                          label={t("common.close")}
+                          variant="plain"
+                          onPress={onClose}
+                        />
+                      ))}
+                  </View>
+                </Row>
+              )}
+            </View>
             {isScrollable ? (
               <DialogScrollView contentStyle={[styles.body, horizontalPadding]}>
                 {body}
@@ -164,6 +168,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomRightRadius: 0,
   },
   fixedHeight: { height: 660 },
+  // A browser would otherwise take the drag for a scroll or a text selection.
+  dragArea: {
+    flexShrink: 0,
+    ...(Platform.OS === "web" && { touchAction: "none", userSelect: "none" }),
+  },
   handle: {
     alignSelf: "center",
     width: 40,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from "react";
+import { createContext, useCallback, useEffect, useRef, type ReactNode } from "react";
 import {
   Keyboard,
   ScrollView,
@@ -12,24 +12,40 @@ import { useOverflowEdge } from "./useOverflowEdge";
 
 type DialogScrollViewProps = { children: ReactNode; contentStyle: StyleProp<ViewStyle> };
 
-/** Leaves room for the label above the focused input. */
-const FOCUSED_INPUT_OFFSET = 36;
+type RevealView = (view: Pick<View, "measureLayout"> | null) => void;
 
-/** The keyboard shrinks a dialog, after which this scrolls its focused input back into view. */
+/** Scrolls a descendant of the dialog into view. */
+export const RevealViewContext = createContext<RevealView | null>(null);
+
+/** Leaves room for the label above an input. */
+const REVEAL_MARGIN = 36;
+
 export function DialogScrollView({ children, contentStyle }: DialogScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const isRevealingRef = useRef(false);
   const { measurementProps, edgeStyle } = useOverflowEdge();
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () => {
+  // Of several fields that become invalid in one frame, only the first is revealed.
+  const revealView = useCallback<RevealView>((view) => {
+    if (!view || isRevealingRef.current) return;
+    isRevealingRef.current = true;
+    requestAnimationFrame(() => {
+      isRevealingRef.current = false;
       if (!contentRef.current) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_INPUT_OFFSET) }),
+      view.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - REVEAL_MARGIN) }),
       );
     });
-    return () => subscription.remove();
   }, []);
+
+  // The keyboard shrinks the dialog, which can leave the focused input outside it.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      revealView(TextInput.State.currentlyFocusedInput()),
+    );
+    return () => subscription.remove();
+  }, [revealView]);
 
   return (
     <ScrollView
@@ -41,7 +57,7 @@ export function DialogScrollView({ children, contentStyle }: DialogScrollViewPro
       style={[styles.scrollView, edgeStyle]}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
-        {children}
+        <RevealViewContext value={revealView}>{children}</RevealViewContext>
       </View>
     </ScrollView>
   );

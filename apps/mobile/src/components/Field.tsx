@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { use, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Column } from "./Column";
+import { StyleSheet, View } from "react-native";
+import { RevealViewContext } from "./DialogScrollView";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -23,8 +24,16 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const revealView = use(RevealViewContext);
+  const fieldRef = useRef<View>(null);
+  const isInvalid = Boolean(error);
+
+  useEffect(() => {
+    if (isInvalid) revealView?.(fieldRef.current);
+  }, [isInvalid, revealView]);
+
   return (
-    <Column gap={6}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
         <Row justify="space-between">
           <Text variant="label" weight="semibold">
@@ -44,6 +53,8 @@ export function Field({
       ) : (
         hint !== undefined && <Text variant="label">{hint}</Text>
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

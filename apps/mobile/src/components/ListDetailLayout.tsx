@@ -26,13 +26,13 @@ export function ListDetailLayout({
   onCloseDetail,
   placeholder,
 }: ListDetailLayoutProps): ReactNode {
-  const { isExpanded } = useLayout();
+  const { isExpanded, hasLargeText } = useLayout();
   const paddingBottom = useBottomInset();
   const isListCovered = !isExpanded && isDetailOpen && Boolean(detail);
 
   return (
     <View style={[styles.layout, !isExpanded && styles.singlePane]}>
-      <View style={isExpanded ? styles.listPane : styles.fill}>
+      <View style={isExpanded ? { width: hasLargeText ? 440 : 360 } : styles.fill}>
         <Layer isHidden={isListCovered}>{list}</Layer>
       </View>
       {(isExpanded || isListCovered) && (
@@ -66,6 +66,5 @@ function BackInterceptor({ onBack }: { onBack: () => void }): null {
 const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: "row", gap: PANE_GAP },
   singlePane: { alignSelf: "center", width: "100%", maxWidth: MAX_SINGLE_PANE_WIDTH },
-  listPane: { width: 360 },
   fill: { flex: 1 },
 });

@@ -11,6 +11,8 @@ type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
   onBack?: () => void;
+  /** Keeps the title at full size in a compact window. */
+  isProminent?: boolean;
   leading?: ReactNode;
   badge?: ReactNode;
   actions?: ReactNode;
@@ -24,6 +26,7 @@ export function ScreenHeader({
   title,
   subtitle,
   onBack,
+  isProminent,
   leading,
   badge,
   actions,
@@ -46,7 +49,7 @@ export function ScreenHeader({
       <Column gap={0} flex={1}>
         <Row gap={12}>
           <Text
-            variant={isCompact && onBack ? compactVariant : "headline"}
+            variant={isCompact && !isProminent ? compactVariant : "headline"}
             isHeading
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}

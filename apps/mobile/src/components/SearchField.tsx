@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, TextInput, View, type StyleProp, type ViewStyle } from "react-native";
 import { createStyles } from "../theme/createStyles";
 import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
 import { INPUT_TEXT } from "../theme/typography";
@@ -84,5 +84,6 @@ const useStyles = createStyles(({ colors }) => ({
     // The frame shows the focus.
     outlineStyle: "solid",
     outlineWidth: 0,
+    ...(Platform.OS === "web" && { textOverflow: "ellipsis" }),
   },
 }));

@@ -66,7 +66,6 @@ function KeyedForm<Values extends FormikValues>({
       storeChanges(baseValues);
       setSuccessCount((count) => count + 1);
     } catch (error) {
-      playWarningHaptic();
       showSubmitError(error, values, helpers);
     }
   }
@@ -84,6 +83,14 @@ function KeyedForm<Values extends FormikValues>({
 
   const handleValuesChange = useEffectEvent(storeChanges);
   useEffect(() => handleValuesChange(formik.values), [formik.values]);
+
+  const hasFailed =
+    formik.submitCount > 0 &&
+    !formik.isSubmitting &&
+    (!formik.isValid || formik.status !== undefined);
+  useEffect(() => {
+    if (hasFailed) playWarningHaptic();
+  }, [hasFailed, formik.submitCount]);
 
   const resetValues = useEffectEvent(() => {
     setBaseValues(initialValues);

@@ -37,6 +37,7 @@ export function HomeHeader({ tabName }: { tabName: keyof HomeTabParamList }): Re
     <ScreenHeader
       title={t(`studies.tabs.${tabName}`)}
       subtitle={isCompact ? workspace.name : wideSubtitle}
+      isProminent
       leading={<Logo />}
       actions={
         <>

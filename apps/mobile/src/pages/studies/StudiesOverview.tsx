@@ -17,7 +17,8 @@ import { OpenSessionCard } from "./OpenSessionCard";
 /** The open session of the first study that has one, and the workspace's outstanding work. */
 export function StudiesOverview({ studies }: { studies: readonly StudySummary[] }): ReactNode {
   const navigation = useNavigation();
-  const { isCompact, isExpanded } = useLayout();
+  const { isCompact, isExpanded, hasLargeText } = useLayout();
+  const isSingleRow = isExpanded && !hasLargeText;
   const today = useToday();
   const { workspace, membership } = useWorkspace();
   const apiClient = useApiClient();
@@ -35,13 +36,13 @@ export function StudiesOverview({ studies }: { studies: readonly StudySummary[] 
   );
 
   return (
-    <View style={isExpanded ? styles.row : styles.column}>
+    <View style={isSingleRow ? styles.row : styles.column}>
       {studyInSession && <OpenSessionCard study={studyInSession} />}
       <Row
         gap={isCompact ? 8 : 12}
         align="stretch"
         isWrapping
-        style={isExpanded && (studyInSession ? styles.besideSession : styles.fill)}
+        style={isSingleRow && (studyInSession ? styles.besideSession : styles.fill)}
       >
         <MetricCard
           name="questions"
