@@ -1,8 +1,9 @@
 import { fork } from "node:child_process";
+import { once } from "node:events";
 import { DomainError, type ErrorBody } from "@hazroom/domain/errors";
 import pLimit from "p-limit";
 
-// Runs work on an uploaded file in a child process. It then neither delays other requests nor,
+// Runs the work of a large upload in a child process. It then neither delays other requests nor,
 // by exhausting memory or crashing a native library, ends the server.
 
 type WorkerMessage<Result> = { result: Result } | { error: ErrorBody };
@@ -25,9 +26,9 @@ export function runWorkerTask<Result>({ entry, input, limitError }: WorkerTask):
   return limitConcurrency(
     () =>
       new Promise<Result>((resolve, reject) => {
-        const child = fork(entry.path, [JSON.stringify(input)], {
+        const child = fork(entry.path, {
           execArgv: [...entry.execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-          // The server's environment holds the signing key and the database's address.
+          // A file parser must not inherit the signing key or the database's address.
           env: { TMPDIR: process.env.TMPDIR },
           serialization: "advanced",
           stdio: ["ignore", "ignore", "pipe", "ipc"],
@@ -36,7 +37,8 @@ export function runWorkerTask<Result>({ entry, input, limitError }: WorkerTask):
         });
         let errorOutput = "";
         child.stderr?.on("data", (chunk: Buffer) => (errorOutput = chunk.toString()));
-        child.once("error", reject);
+        child.on("error", reject);
+        child.send(input);
         child.once("message", (message: WorkerMessage<Result>) => {
           child.kill("SIGKILL");
           if ("result" in message) return resolve(message.result);
@@ -56,8 +58,9 @@ export async function serveWorkerTask<Input>(
   task: (input: Input) => Promise<unknown>,
 ): Promise<void> {
   process.once("disconnect", () => process.exit());
+  const [input] = (await once(process, "message")) as [Input];
   try {
-    process.send?.({ result: await task(JSON.parse(process.argv[2] ?? "") as Input) });
+    process.send?.({ result: await task(input) });
   } catch (error) {
     if (!(error instanceof DomainError)) throw error;
     process.send?.({ error: error.toBody() });

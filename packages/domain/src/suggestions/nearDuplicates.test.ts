@@ -36,6 +36,8 @@ it.each([
   ["Pressure > 5", "Pressure < 5"],
   ["One pump runs", "Two pumps run"],
   ["High level", "Low level"],
+  ["High flow", "High temperature"],
+  ["The alarm fails", "The trip fails"],
   ["High level", "High-high level"],
   ["The valve fails open", "The valve fails closed"],
   ["The valve does close", "The valve does not close"],

@@ -1,6 +1,6 @@
 import type { Suggestion } from "../schemas/suggestion";
 import { normalizeLabel } from "./labels";
-import { QUALIFIER_BY_WORD, STOP_WORDS, SYNONYM_BY_WORD } from "./vocabulary";
+import { KEY_WORDS, QUALIFIER_BY_WORD, STOP_WORDS, SYNONYM_BY_WORD } from "./vocabulary";
 
 // A false notice invites an engineer to reject a distinct hazard, and a missed one costs seconds,
 // so every rule here errs towards "not a duplicate".
@@ -9,8 +9,8 @@ type Fingerprint = {
   /** Tags and numbers in order, then qualifiers in order. Near-duplicates have equal signatures. */
   signature: string;
   terms: ReadonlySet<string>;
-  /** The terms written in capitals, such as LAHH or CO. Each must occur in the other text. */
-  acronyms: readonly string[];
+  /** Acronyms, such as LAHH or CO, and `KEY_WORDS`. Each must occur in the other text. */
+  keyTerms: readonly string[];
 };
 
 /** The Sørensen-Dice coefficient that the terms of two near-duplicates exceed. */
@@ -68,8 +68,8 @@ function createLabelMatcher(expectedLabel: string | null): (label: string | null
 
 function areSimilar(first: Fingerprint, second: Fingerprint): boolean {
   if (first.signature !== second.signature) return false;
-  if (!first.acronyms.every((acronym) => second.terms.has(acronym))) return false;
-  if (!second.acronyms.every((acronym) => first.terms.has(acronym))) return false;
+  if (!first.keyTerms.every((term) => second.terms.has(term))) return false;
+  if (!second.keyTerms.every((term) => first.terms.has(term))) return false;
   const sharedCount = [...first.terms].filter((term) => second.terms.has(term)).length;
   return (2 * sharedCount) / (first.terms.size + second.terms.size) > SIMILARITY_THRESHOLD;
 }
@@ -87,7 +87,7 @@ function createFingerprint(text: string): Fingerprint {
   const identifiers: string[] = [];
   const qualifiers: string[] = [];
   const words: string[] = [];
-  const acronyms: string[] = [];
+  const keyTerms: string[] = [];
   const plainText = text
     .normalize("NFKC")
     .replace(/[\u2010-\u2015\u2212]/g, "-")
@@ -104,12 +104,12 @@ function createFingerprint(text: string): Fingerprint {
     } else {
       const stem = SYNONYM_BY_WORD.get(word) ?? word.replace(/(?<=.{3})(?:ing|ed|es|e|s)$/, "");
       words.push(stem);
-      if (token === token.toUpperCase()) acronyms.push(stem);
+      if (token === token.toUpperCase() || KEY_WORDS.has(word)) keyTerms.push(stem);
     }
   }
   return {
     signature: JSON.stringify([identifiers, qualifiers]),
     terms: new Set([...identifiers, ...qualifiers, ...words]),
-    acronyms,
+    keyTerms,
   };
 }

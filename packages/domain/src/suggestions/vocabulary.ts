@@ -57,6 +57,11 @@ export const SYNONYM_BY_WORD = indexSynonyms([
   "cause causes causing lead leads leading result results resulting",
 ]);
 
+/** What is measured and what acts on it: a pressure alarm is not a temperature trip. */
+export const KEY_WORDS: ReadonlySet<string> = new Set(
+  "pressure temperature level vibration speed voltage current alarm trip".split(" "),
+);
+
 export const STOP_WORDS: ReadonlySet<string> = new Set(
   `a an and are as at be by can consider could for from if in into is it its may of on
    should so that the then this to when which will with would`.split(/\s+/),

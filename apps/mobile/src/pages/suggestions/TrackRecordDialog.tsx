@@ -96,7 +96,7 @@ function BandBar({ band }: { band: ConfidenceBand }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  label: { flex: 1, fontVariant: ["tabular-nums"] },
+  label: { flex: 1, minWidth: 68, fontVariant: ["tabular-nums"] },
   track: {
     flex: 2.4,
     height: 20,

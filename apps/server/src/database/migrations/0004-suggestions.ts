@@ -47,7 +47,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       UNIQUE ("studyId", number)
     );
     CREATE UNIQUE INDEX ON suggestions ("supersedesId") WHERE "supersedesId" IS NOT NULL;
-    CREATE INDEX ON suggestions ("studyId", md5(text));
+    CREATE INDEX ON suggestions (md5("studyId"::text || text));
     CREATE INDEX ON suggestions ("studyId", state, number);
     CREATE INDEX ON suggestions ("studyId", "lastSequence");
     CALL forbid_deletion('suggestions');

@@ -6,8 +6,10 @@ import {
 } from "@hazroom/domain/limits";
 import { IMPORT_TEMPLATE_PATH } from "@hazroom/domain/suggestions/importTemplate";
 import fc from "fast-check";
-import { expect, it } from "vitest";
-import type { ApiClient } from "../../../test/apiClient";
+import { io } from "socket.io-client";
+import { expect, it, onTestFinished } from "vitest";
+import { type ApiClient, getBody } from "../../../test/apiClient";
+import { countStatements } from "../../../test/countStatements";
 import { addMember, createStudyFixture } from "../../../test/fixtures";
 import { createCorruptions } from "../../../test/suggestions/corruptions";
 import {
@@ -19,6 +21,7 @@ import {
 } from "../../../test/suggestions/importSamples";
 import { MODEL, postFile } from "../../../test/suggestions/reviewFixtures";
 import { useTestServer } from "../../../test/testServer";
+import { waitUntil } from "../../../test/waitUntil";
 import { getLogHead } from "../write-path/logRepository";
 
 const server = useTestServer();
@@ -26,7 +29,9 @@ const server = useTestServer();
 async function createImportFixture() {
   const { admin, workspaceId, study } = await createStudyFixture(server);
   return {
+    admin,
     workspaceId,
+    studyId: study.id,
     importFile: (content: string | Buffer, query = "", client: ApiClient = admin) =>
       postFile(client, `/studies/${study.id}/suggestion-imports${query}`, content, MODEL),
     countStored: async () => (await getLogHead(server.context.database, study.id)).treeSize - 1,
@@ -101,14 +106,34 @@ it("refuses a member who is no facilitator before parsing the file", async () =>
   );
 });
 
-it("imports the largest permitted file, and refuses one more row", async () => {
-  const { importFile, countStored } = await createImportFixture();
+it("refuses one row more than the limit", async () => {
+  const { importFile } = await createImportFixture();
+  const { body } = await importFile(createLargeCsv(MAX_SUGGESTIONS_PER_REQUEST + 1));
+  expect(body.error.details.issues).toMatchObject([{ code: "too_many_rows" }]);
+});
 
-  const refusal = await importFile(createLargeCsv(MAX_SUGGESTIONS_PER_REQUEST + 1));
-  expect(refusal.body.error.details.issues).toMatchObject([{ code: "too_many_rows" }]);
+it("stores the largest file from a child process, which tells connected devices", async () => {
+  const { admin, studyId, importFile, countStored } = await createImportFixture();
+  const socket = io(server.url, { transports: ["websocket"], auth: { token: admin.token } });
+  onTestFinished(() => void socket.close());
+  const sequences: number[] = [];
+  socket.on(
+    "study.changed",
+    (event) => event.studyId === studyId && sequences.push(event.sequence),
+  );
+  await waitUntil(() => socket.connected);
 
-  expect((await importFile(createLargeCsv(MAX_SUGGESTIONS_PER_REQUEST))).status).toBe(201);
+  const statementCount = await countStatements(() =>
+    getBody(importFile(createLargeCsv(MAX_SUGGESTIONS_PER_REQUEST))),
+  );
+
+  expect(statementCount).toBeLessThan(10);
   expect(await countStored()).toBe(MAX_SUGGESTIONS_PER_REQUEST);
+  await waitUntil(() => sequences.includes(MAX_SUGGESTIONS_PER_REQUEST + 1));
+  // The next write verifies the head that the child signed.
+  expect((await getBody(importFile(writeCsv()))).suggestions[0].number).toBe(
+    MAX_SUGGESTIONS_PER_REQUEST + 1,
+  );
 });
 
 it("refuses an oversized file, and a zip bomb whether or not it declares its size", async () => {

@@ -39,9 +39,8 @@ export async function importSuggestions(
         }),
       ),
     );
-  const batch = { modelName, modelVersion, suggestions };
-  const options = { isDryRun, createDrawingError };
-  return { ...(await ingestSuggestions(context, actor, studyId, batch, options)), ignoredColumns };
+  const ingestion = { actor, studyId, batch: { modelName, modelVersion, suggestions }, isDryRun };
+  return { ...(await ingestSuggestions(context, ingestion, createDrawingError)), ignoredColumns };
 }
 
 async function parseUpload({ path, byteCount }: UploadedFile): Promise<ParsedImport> {

@@ -4,20 +4,25 @@ import type { SuggestionSource } from "@hazroom/domain/schemas/suggestionRequest
 import { sql } from "kysely";
 import type { Database } from "../../database/connection";
 
-export function listSuggestionsWithTexts(
+/**
+ * Makes one index lookup per text. Just after a large import the table's statistics are stale, and
+ * a plain filter on "studyId" would make the planner scan the whole study for each text.
+ */
+export async function listSuggestionsWithTexts(
   database: Database,
   studyId: string,
   { modelName, modelVersion }: SuggestionSource,
   texts: readonly string[],
 ): Promise<Suggestion[]> {
-  return database
-    .selectFrom("suggestions")
-    .selectAll()
-    .where("studyId", "=", studyId)
-    .where("modelName", "=", modelName)
-    .where("modelVersion", "=", modelVersion)
-    .where(sql<boolean>`md5(text) = ANY(ARRAY(SELECT md5(unnest(${texts}::text[]))))`)
-    .execute();
+  const { rows } = await sql<Suggestion>`
+    SELECT stored.* FROM unnest(${texts}::text[]) AS candidate (text),
+    LATERAL (
+      SELECT * FROM suggestions
+      WHERE md5("studyId"::text || text) = md5(${studyId} || candidate.text) OFFSET 0
+    ) AS stored
+    WHERE "studyId" = ${studyId} AND "modelName" = ${modelName} AND "modelVersion" = ${modelVersion}
+  `.execute(database);
+  return rows;
 }
 
 export function findSuccessor(

@@ -33,10 +33,12 @@ export function registerSuggestionRoutes(server: ApiServer, context: ServerConte
       },
     },
     async (request, reply) => {
-      const { params, body } = request;
-      return reply
-        .code(201)
-        .send(await ingestSuggestions(context, getActor(request), params.id, body));
+      const ingestion = {
+        actor: getActor(request),
+        studyId: request.params.id,
+        batch: request.body,
+      };
+      return reply.code(201).send(await ingestSuggestions(context, ingestion));
     },
   );
 

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
+import { IconButton } from "../../../components/IconButton";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
 import { LIGHT_COLORS } from "../../../theme/colors";
@@ -23,6 +24,8 @@ type DrawingPanelProps = {
   onLoad: (drawingId: string) => void;
 };
 
+const MIN_WIDTH_FOR_LABEL = 375;
+
 export function DrawingPanel({
   suggestion: { drawingRef, region },
   drawing,
@@ -31,10 +34,15 @@ export function DrawingPanel({
 }: DrawingPanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, width, hasLargeText } = useLayout();
   const [viewport, setViewport] = useState<Size | null>(null);
   const [isEnlarged, setIsEnlarged] = useState(false);
 
+  const enlargeProps = {
+    label: t("suggestions.drawing.enlarge"),
+    icon: "Maximize4",
+    onPress: (): void => setIsEnlarged(true),
+  } as const;
   const reference = drawing ? formatDrawingRef(drawing) : drawingRef;
   const notes = [
     !drawing &&
@@ -64,14 +72,12 @@ export function DrawingPanel({
             </Row>
           )}
         </View>
-        {drawing && (
-          <Button
-            label={t("suggestions.drawing.enlarge")}
-            icon="Maximize4"
-            variant="text"
-            onPress={() => setIsEnlarged(true)}
-          />
-        )}
+        {drawing &&
+          (width < MIN_WIDTH_FOR_LABEL || hasLargeText ? (
+            <IconButton {...enlargeProps} variant="plain" />
+          ) : (
+            <Button {...enlargeProps} variant="text" />
+          ))}
       </Row>
       {drawing && (
         <View

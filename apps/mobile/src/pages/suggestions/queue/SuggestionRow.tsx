@@ -8,12 +8,7 @@ import { Text } from "../../../components/Text";
 import { formatDateTime } from "../../../i18n/formatDate";
 import { ConfidenceLabel } from "../ConfidenceLabel";
 import { KindBadge } from "../KindBadge";
-import {
-  formatDecider,
-  formatDecision,
-  formatPercentage,
-  formatSuggestionLabel,
-} from "../suggestionText";
+import { formatDecider, formatSuggestionLabel } from "../suggestionText";
 
 type SuggestionRowProps = {
   suggestion: Suggestion;
@@ -37,21 +32,9 @@ export const SuggestionRow = memo(function SuggestionRow({
   const details = isDecidedInQueue
     ? [formatDecider(suggestion)]
     : [supersedesId && t("suggestions.list.raisedAgain"), deviation];
-  const spokenParts = [
-    label,
-    t(`suggestions.kinds.${kind}`),
-    deviation,
-    text,
-    t("suggestions.card.confidence", { percentage: formatPercentage(confidence) }),
-    decidedAt && formatDecision(suggestion),
-  ];
 
   return (
-    <ListItem
-      accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
-      isSelected={isSelected}
-      onPress={() => onSelect(id)}
-    >
+    <ListItem isSelected={isSelected} onPress={() => onSelect(id)}>
       <Row gap={4} justify="space-between" isWrapping>
         <KindBadge kind={kind} />
         <ConfidenceLabel confidence={confidence} />

@@ -2,9 +2,8 @@ import type { Suggestion, SuggestionKind } from "@hazroom/domain/schemas/suggest
 import { use, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { IsScreenVisibleContext } from "../../../components/screenContexts";
 import type { StudyTabProps } from "../../../domain/navigation";
-import { useSearch } from "../../../hooks/useSearch";
-import { formatSuggestionLabel } from "../suggestionText";
 import { createBaseline, findNextPending, listQueue, sortSuggestions } from "./queueOrder";
+import { useSuggestionSearch } from "./useSuggestionSearch";
 
 type QueueFilters = {
   view: "pending" | "history";
@@ -29,20 +28,6 @@ export type ReviewQueue = {
 };
 
 const NO_FILTERS: QueueFilters = { view: "pending", node: null, kind: null, query: "" };
-
-function getSearchFields(suggestion: Suggestion): (string | null)[] {
-  const { text, node, deviation, basis, drawingRef, decidedByName, rejectReason } = suggestion;
-  return [
-    formatSuggestionLabel(suggestion),
-    text,
-    node,
-    deviation,
-    basis,
-    drawingRef,
-    decidedByName,
-    rejectReason,
-  ];
-}
 
 export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps): ReviewQueue {
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -74,7 +59,7 @@ export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps
       ),
     [lists, view, node, kind],
   );
-  const items = useSearch(filtered, query, getSearchFields);
+  const items = useSuggestionSearch(filtered, query);
 
   const selected = useMemo(() => sorted.find(({ id }) => id === selectedId), [sorted, selectedId]);
   const selectedIndex = selected ? items.findIndex(({ id }) => id === selectedId) : -1;
@@ -101,6 +86,14 @@ export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps
     const hasChanges = sorted.some(({ lastSequence }) => lastSequence > baseline.sequence);
     if (hasChanges || baseline.nodes !== snapshot.study.nodes)
       setBaseline(createBaseline(snapshot));
+  }
+
+  // A discrepancy means that the server lost events, perhaps a decision that it had confirmed.
+  const [discrepancyCount, setDiscrepancyCount] = useState(snapshot.discrepancies.length);
+  if (snapshot.discrepancies.length !== discrepancyCount) {
+    setDiscrepancyCount(snapshot.discrepancies.length);
+    setDismissedById(new Map());
+    setBaseline(createBaseline(snapshot));
   }
 
   // A decision completes after a request, by when the queue may have changed.

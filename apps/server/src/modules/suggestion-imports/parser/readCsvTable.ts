@@ -1,3 +1,4 @@
+import { MAX_SUGGESTIONS_PER_REQUEST } from "@hazroom/domain/limits";
 import Papa from "papaparse";
 import { createFileError, createImportError, createIssue } from "./issues";
 import {
@@ -5,11 +6,12 @@ import {
   findHighestScoring,
   identifyColumn,
   isBlankCell,
-  listNonBlankRows,
   MAX_HEADER_SEARCH_ROWS,
   type Table,
   type TableRow,
 } from "./table";
+
+type CsvRow = { rowNumber: number; cells: string[]; hasQuoteError: boolean };
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const MAX_HEADER_LINE_LENGTH = 20_000;
@@ -28,30 +30,46 @@ export function readCsvTable(text: string): Table {
   const offset = lines.slice(0, index).reduce((sum, { length }) => sum + length + 1, 0);
   // A quote opens a cell only directly after the delimiter, so a space there must be part of it.
   const delimiters = line.includes(`${separator} `) ? [separator, `${separator} `] : [separator];
-  const result = findHighestScoring(
-    delimiters.map((delimiter) =>
-      Papa.parse<string[]>(text.slice(offset), { delimiter, newline: "\n" }),
-    ),
-    ({ data }) => countRegularCells(data),
-  );
+  const allRows =
+    findHighestScoring(
+      delimiters.map((delimiter) => parseRows(text.slice(offset), delimiter, index + 1)),
+      countRegularCells,
+    ) ?? [];
 
-  const [quoteError] = result?.errors ?? [];
-  if (quoteError !== undefined) {
-    const row = index + 1 + (quoteError.row ?? 0);
-    throw createImportError([createIssue("quote_unbalanced", { row })]);
-  }
-  const [header, ...rows] = listNonBlankRows(result?.data ?? [], index + 1);
+  const faultyRow = allRows.find(({ hasQuoteError }) => hasQuoteError);
+  if (faultyRow)
+    throw createImportError([createIssue("quote_unbalanced", { row: faultyRow.rowNumber })]);
+  const [header, ...rows] = allRows;
   if (header === undefined) throw createFileError("no_rows");
   assertCellsAligned({ header, rows });
   return { header, rows };
 }
 
+/** Returns the rows that are not blank, and stops at the first one past the limit. */
+function parseRows(text: string, delimiter: string, firstRowNumber: number): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let rowNumber = firstRowNumber;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: "\n",
+    // The fast mode splits the whole text before its first step.
+    fastMode: false,
+    step({ data: cells, errors }, parser) {
+      if (!cells.every(isBlankCell))
+        rows.push({ rowNumber, cells, hasQuoteError: errors.length > 0 });
+      if (rows.length > MAX_SUGGESTIONS_PER_REQUEST + 1) parser.abort();
+      rowNumber += 1;
+    },
+  });
+  return rows;
+}
+
 /** Counts the cells of rows that are as wide as the header and have no unrecognised quoting. */
-function countRegularCells(grid: readonly string[][]): number {
-  const width = grid[0]?.length ?? 0;
-  const isRegular = (cells: string[]): boolean =>
+function countRegularCells(rows: readonly CsvRow[]): number {
+  const width = rows[0]?.cells.length ?? 0;
+  const isRegular = ({ cells }: CsvRow): boolean =>
     cells.length === width && !cells.some((cell) => cell.startsWith(' "'));
-  return grid.filter(isRegular).length * width;
+  return rows.filter(isRegular).length * width;
 }
 
 /** An unquoted separator moves later cells into the wrong columns: `0,82` would be read as 0. */

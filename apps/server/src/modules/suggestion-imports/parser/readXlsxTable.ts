@@ -7,7 +7,7 @@ import { createFileError } from "./issues";
 import {
   countKnownColumns,
   findHighestScoring,
-  listNonBlankRows,
+  isBlankCell,
   MAX_HEADER_SEARCH_ROWS,
   REQUIRED_COLUMNS,
   type Table,
@@ -20,7 +20,9 @@ const FILLED_CELL_ADDRESS = /<c r="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
 /** Reads the one sheet that holds suggestions. */
 export async function readXlsxTable(bytes: Buffer): Promise<Table> {
   const tables = (await readSheets(bytes)).flatMap(({ sheet, data }) => {
-    const rows = listNonBlankRows(data);
+    const rows = data.flatMap((cells, index) =>
+      cells.every(isBlankCell) ? [] : [{ rowNumber: index + 1, cells }],
+    );
     const header = findHighestScoring(rows.slice(0, MAX_HEADER_SEARCH_ROWS), ({ cells }) =>
       countKnownColumns(cells),
     );

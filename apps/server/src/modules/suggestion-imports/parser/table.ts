@@ -42,12 +42,6 @@ export function isBlankCell(cell: unknown): boolean {
   return cell == null || (typeof cell === "string" && cell.trim() === "");
 }
 
-export function listNonBlankRows(grid: readonly unknown[][], firstRowNumber = 1): TableRow[] {
-  return grid.flatMap((cells, index) =>
-    cells.every(isBlankCell) ? [] : [{ rowNumber: firstRowNumber + index, cells }],
-  );
-}
-
 /** Returns the first of the `items` that have the highest score. */
 export function findHighestScoring<Item>(
   items: readonly Item[],
