@@ -43,6 +43,7 @@ export const photos = {
     recovered_one: "You added this photo earlier and haven’t saved it yet.",
     recovered_other: "You added these photos earlier and haven’t saved them yet.",
     preview: "Preview of the new photo",
+    upNext: "Next",
     retake: "Retake",
     save: "Save photo",
     saveAndTakeAnother: "Save and take another",

@@ -47,8 +47,10 @@ function getResizeSteps(source: ImageSize): ImageSize[] {
 }
 
 /** iOS encodes transparency as white. Android encodes it as black and offers no background. */
-async function renderOnWhite(image: ImageRef): Promise<ImageRef> {
-  const { flattenPng } = await import("./flattenPng");
+async function renderOnWhite(
+  image: ImageRef,
+  flattenPng: (bytes: Uint8Array) => Promise<Uint8Array>,
+): Promise<ImageRef> {
   const transparentFile = new File((await image.saveAsync({ format: SaveFormat.PNG })).uri);
   const bytes = await transparentFile.bytes().finally(() => deleteIfPresent(transparentFile));
   const opaqueFile = createTemporaryFile(await flattenPng(bytes));
@@ -63,7 +65,9 @@ export function createNativeImageProcessor(): ImageProcessor {
       });
       image = await consumeImage(image, (source) => renderImage(source, getResizeSteps(source)));
       if (Platform.OS === "android" && TRANSPARENT_FORMAT.test(uri)) {
-        image = await consumeImage(image, renderOnWhite);
+        // Imported inside the platform test, which keeps the PNG codec out of the other bundles.
+        const { flattenPng } = await import("./flattenPng");
+        image = await consumeImage(image, (source) => renderOnWhite(source, flattenPng));
       }
 
       // The encoders receive only pixels, so none of the source's metadata reaches the JPEG.

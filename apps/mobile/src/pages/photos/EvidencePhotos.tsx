@@ -1,15 +1,13 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Row";
 import { ScalePressable } from "../../components/ScalePressable";
 import { useStudy } from "../../hooks/useStudy";
+import { EvidenceThumbnail } from "./EvidenceThumbnail";
 import { PhotoChooser } from "./PhotoChooser";
-import { isInGallery } from "./photoLists";
-import { PhotoStateBadge } from "./PhotoStateBadge";
 import { describePhoto } from "./photoText";
-import { PhotoThumbnail } from "./PhotoThumbnail";
 import { PhotoViewer } from "./PhotoViewer";
 
 type EvidencePhotosProps = {
@@ -41,13 +39,7 @@ export function EvidencePhotos({ studyId, photoIds, onChange }: EvidencePhotosPr
           onPress={() => setViewedId(photo.id)}
           style={styles.thumbnail}
         >
-          <PhotoThumbnail photo={photo} workspaceId={snapshot.study.workspaceId}>
-            {(photo.number === null || !isInGallery(photo)) && (
-              <View style={styles.badge}>
-                <PhotoStateBadge photo={photo} />
-              </View>
-            )}
-          </PhotoThumbnail>
+          <EvidenceThumbnail photo={photo} workspaceId={snapshot.study.workspaceId} />
         </ScalePressable>
       ))}
       {onChange && (
@@ -78,5 +70,4 @@ export function EvidencePhotos({ studyId, photoIds, onChange }: EvidencePhotosPr
 
 const styles = StyleSheet.create({
   thumbnail: { width: 136 },
-  badge: { position: "absolute", left: 4, right: 4, bottom: 4 },
 });

@@ -20,9 +20,9 @@ import { useSearch } from "../../hooks/useSearch";
 import { createStyles } from "../../theme/createStyles";
 import { RADIUS } from "../../theme/metrics";
 import { useLayout } from "../../theme/useLayout";
+import { EvidenceThumbnail } from "./EvidenceThumbnail";
 import { getPhotoSearchFields, isInGallery, sortNewestFirst } from "./photoLists";
 import { describePhoto } from "./photoText";
-import { PhotoThumbnail } from "./PhotoThumbnail";
 
 type PhotoChooserProps = {
   snapshot: StudySnapshot;
@@ -39,7 +39,7 @@ export function PhotoChooser({
 }: PhotoChooserProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const [query, setQuery] = useState("");
   // Only the user's own choices are held, so a link that someone else adds meanwhile is kept.
   const [choices, setChoices] = useState<Record<string, boolean>>({});
@@ -47,11 +47,13 @@ export function PhotoChooser({
     (id) => choices[id] !== false,
   );
   const isAtLimit = selectedIds.length >= MAX_EVIDENCE_PHOTOS;
-  // A linked photo that has since been withdrawn is listed too, so that it can be unlinked.
+  // The server would refuse a link to a failed upload. A linked photo is always listed, so that it
+  // can be unlinked.
   const photos = useMemo(
     () =>
       sortNewestFirst(snapshot.photos).filter(
-        (photo) => isInGallery(photo) || photoIds.includes(photo.id),
+        (photo) =>
+          (isInGallery(photo) && photo.uploadState !== "failed") || photoIds.includes(photo.id),
       ),
     [snapshot.photos, photoIds],
   );
@@ -76,7 +78,7 @@ export function PhotoChooser({
         }}
         style={[styles.option, isSelected && styles.selected]}
       >
-        <PhotoThumbnail photo={photo} workspaceId={snapshot.study.workspaceId}>
+        <EvidenceThumbnail photo={photo} workspaceId={snapshot.study.workspaceId}>
           <View style={styles.checkbox}>
             <Icon
               name={isSelected ? "TickCircle" : "Record"}
@@ -85,7 +87,7 @@ export function PhotoChooser({
               isBold={isSelected}
             />
           </View>
-        </PhotoThumbnail>
+        </EvidenceThumbnail>
         <Text variant="label" color="onSurface" numberOfLines={2} style={styles.label}>
           {describePhoto(photo)}
         </Text>
@@ -135,8 +137,15 @@ export function PhotoChooser({
           label={t("photos.title")}
           items={matchingPhotos}
           renderItem={renderPhoto}
-          columnCount={isCompact ? 2 : 4}
-          toolbar={<SearchField label={t("photos.search")} value={query} onChangeText={setQuery} />}
+          columnCount={(isCompact ? 2 : 4) - (hasLargeText ? 1 : 0)}
+          toolbar={
+            <SearchField
+              variant="inset"
+              label={t("photos.search")}
+              value={query}
+              onChangeText={setQuery}
+            />
+          }
           empty={<NoResults />}
           isNested
         />
@@ -161,5 +170,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.surface,
   },
-  label: { padding: 6 },
+  label: { margin: 6 },
 }));

@@ -6,7 +6,13 @@ import { MAX_PHOTO_RETRIES } from "../../domain/OutboxItem";
 import { usePhotoUpload } from "../../hooks/usePhotoUpload";
 import { useSyncState } from "../../hooks/useSyncState";
 
-export function PhotoStateBadge({ photo }: { photo: Photo }): ReactNode {
+type PhotoStateBadgeProps = {
+  photo: Photo;
+  /** Omits the icon, so that the label covers less of a small thumbnail. */
+  isNarrow?: boolean;
+};
+
+export function PhotoStateBadge({ photo, isNarrow }: PhotoStateBadgeProps): ReactNode {
   const { t } = useTranslation();
   const upload = usePhotoUpload(photo.id);
   const syncState = useSyncState(photo.studyId, photo.id);
@@ -40,5 +46,6 @@ export function PhotoStateBadge({ photo }: { photo: Photo }): ReactNode {
     return { icon: "TickCircle", label: t("photos.state.uploaded") };
   }
 
-  return <StatusBadge {...getBadge()} />;
+  const { icon, ...badge } = getBadge();
+  return <StatusBadge {...badge} icon={isNarrow ? undefined : icon} />;
 }

@@ -8,6 +8,7 @@ import { StatusBadge } from "../../components/StatusBadge";
 import { Text } from "../../components/Text";
 import { usePhotoUpload } from "../../hooks/usePhotoUpload";
 import { createStyles } from "../../theme/createStyles";
+import { useLayout } from "../../theme/useLayout";
 import { PhotoStateBadge } from "./PhotoStateBadge";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { RetryUploadButton } from "./RetryUploadButton";
@@ -27,7 +28,10 @@ export const PhotoTile = memo(function PhotoTile({
 }: PhotoTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCompact, isExpanded, hasLargeText } = useLayout();
   const upload = usePhotoUpload(photo.id);
+  const hasFailed = upload?.state === "failed";
+  const isRetryInline = hasFailed && isExpanded && !hasLargeText;
 
   return (
     <Card padding={7} gap={0} style={styles.card}>
@@ -39,8 +43,8 @@ export const PhotoTile = memo(function PhotoTile({
             </View>
           )}
           <View style={styles.state}>
-            <View style={styles.badge}>
-              <PhotoStateBadge photo={photo} />
+            <View style={isCompact ? styles.compactBadge : styles.badge}>
+              <PhotoStateBadge photo={photo} isNarrow={isCompact} />
             </View>
             {upload?.state === "uploading" && (
               <View style={styles.track}>
@@ -49,7 +53,7 @@ export const PhotoTile = memo(function PhotoTile({
             )}
           </View>
         </PhotoThumbnail>
-        <View style={styles.text}>
+        <View style={[styles.text, isRetryInline && styles.textBesideRetry]}>
           <Text
             variant="titleMedium"
             color={photo.caption === null ? "onSurfaceVariant" : "onSurface"}
@@ -62,7 +66,11 @@ export const PhotoTile = memo(function PhotoTile({
           </Text>
         </View>
       </ScalePressable>
-      {upload?.state === "failed" && <RetryUploadButton photoId={photo.id} />}
+      {hasFailed && (
+        <View style={isRetryInline && styles.inlineRetry}>
+          <RetryUploadButton photoId={photo.id} />
+        </View>
+      )}
     </Card>
   );
 });
@@ -72,7 +80,10 @@ const useStyles = createStyles(({ colors }) => ({
   number: { position: "absolute", top: 8, right: 8 },
   state: { position: "absolute", left: 0, right: 0, bottom: 0 },
   badge: { padding: 8 },
+  compactBadge: { padding: 4 },
   track: { height: 8, backgroundColor: colors.outlineVariant },
   progress: { height: 8, backgroundColor: colors.info },
   text: { paddingHorizontal: 8, paddingTop: 14, paddingBottom: 10 },
+  textBesideRetry: { paddingRight: 112 },
+  inlineRetry: { position: "absolute", right: 7, bottom: 11 },
 }));

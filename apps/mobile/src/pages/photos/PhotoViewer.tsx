@@ -17,6 +17,7 @@ import { DARK_THEME, ThemeContext } from "../../theme/useTheme";
 import { formatPhotoLabel } from "./photoText";
 import { PhotoDetails } from "./viewer/PhotoDetails";
 import { PhotoSummary } from "./viewer/PhotoSummary";
+import { useArrowKeys } from "./viewer/useArrowKeys";
 import { ViewerImage } from "./viewer/ViewerImage";
 
 type PhotoViewerProps = {
@@ -65,12 +66,13 @@ function ViewerContent({
     },
     [nextId, previousId, onSelect],
   );
+  const viewerRef = useArrowKeys(showAdjacentPhoto);
   const hasAdjacentPhoto = previousId !== undefined || nextId !== undefined;
   const closeViewer = (): void => onSelect(undefined);
   const details = <PhotoDetails snapshot={snapshot} photo={photo} onRemove={closeViewer} />;
 
   return (
-    <SafeAreaView style={styles.viewer}>
+    <SafeAreaView ref={viewerRef} style={styles.viewer}>
       <Column flex={1} gap={0}>
         <Row gap={8} style={styles.header}>
           <IconButton icon="CloseCircle" label={t("common.close")} onPress={closeViewer} />

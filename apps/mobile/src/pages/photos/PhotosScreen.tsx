@@ -35,7 +35,7 @@ export function PhotosScreen({
   onSelect,
 }: StudyTabProps): ReactNode {
   const { t } = useTranslation();
-  const { sizeClass, isCompact } = useLayout();
+  const { sizeClass, isCompact, hasLargeText } = useLayout();
   const userId = useCurrentUser().id;
   const today = useToday();
   const { isDismissed, reviewDrafts } = usePhotoCapture();
@@ -102,7 +102,7 @@ export function PhotosScreen({
         label={t("photos.title")}
         items={items}
         renderItem={renderItem}
-        columnCount={COLUMN_COUNTS[sizeClass]}
+        columnCount={COLUMN_COUNTS[sizeClass] - (hasLargeText ? 1 : 0)}
         gap={isCompact ? 8 : PANE_GAP}
         toolbar={toolbar}
         empty={gallery.isFiltered ? <NoResults /> : <PhotosEmptyState isArchived={isArchived} />}

@@ -10,7 +10,7 @@ export function RetryUploadButton({ photoId }: { photoId: string }): ReactNode {
   return (
     <Button
       label={t("photos.state.retry")}
-      icon="RotateLeft"
+      icon="Refresh"
       onPress={() => void retryItem(photoId).catch(showErrorToast)}
     />
   );

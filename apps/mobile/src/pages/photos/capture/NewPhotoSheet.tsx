@@ -105,6 +105,7 @@ function NewPhotoForm(props: NewPhotoSheetProps & { snapshot: StudySnapshot }): 
               <Column flex={isExpanded ? 5 : undefined}>
                 <DraftPreview
                   draft={draft}
+                  laterDrafts={laterDrafts}
                   workspaceId={workspaceId}
                   action={renderPreviewAction()}
                 />

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { playSuccessHaptic } from "../../../components/haptics";
+import { showErrorToast } from "../../../components/toast";
 import { useAppSelector } from "../../../redux/hooks";
 import { toPhotoDetails, type PhotoFormValues } from "../photoDetails";
 import { DRAFT_KEYS, type PhotoDraft } from "./photoDrafts";
@@ -45,6 +46,11 @@ export function useDraftActions(options: DraftActionOptions, workspaceId: string
     return () => clearTimeout(timer);
   }, [saveState]);
 
+  async function saveLaterDrafts(node: string | null): Promise<void> {
+    const details = { workspaceId, node, caption: null, equipmentTag: null };
+    for (const laterDraft of laterDrafts) await savePhotoDraft(services, laterDraft, details);
+  }
+
   async function saveValues(values: PhotoFormValues): Promise<void> {
     const saveMode = saveModeRef.current;
     const details = { ...toPhotoDetails(values), workspaceId };
@@ -52,13 +58,8 @@ export function useDraftActions(options: DraftActionOptions, workspaceId: string
     setSaveState("saving");
     try {
       await savePhotoDraft(services, draft, details);
-      for (const laterDraft of saveMode === "all" ? laterDrafts : []) {
-        await savePhotoDraft(services, laterDraft, {
-          ...details,
-          caption: null,
-          equipmentTag: null,
-        });
-      }
+      // The submitted form has gone with its draft, so it cannot show a later failure.
+      if (saveMode === "all") await saveLaterDrafts(details.node).catch(showErrorToast);
     } finally {
       setSaveState("settled");
     }

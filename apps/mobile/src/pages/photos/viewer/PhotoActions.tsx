@@ -24,7 +24,9 @@ export function PhotoActions({ snapshot, photo, onRemove }: PhotoActionsProps): 
   const principal = usePrincipal(snapshot);
   const [action, setAction] = useState<"edit" | "withdraw" | "redact" | null>(null);
 
-  const isCorrectable = snapshot.study.status === "active" && isInGallery(photo);
+  // The server would refuse a change to a photo whose upload has failed.
+  const isCorrectable =
+    snapshot.study.status === "active" && isInGallery(photo) && photo.uploadState !== "failed";
   const canCorrect = isCorrectable && hasPermission(principal, "photo.correct", photo);
   const isRedactable = photo.number !== null && photo.redactReason === null;
   const canRedact = isRedactable && hasPermission(principal, "photo.redact");
