@@ -250,6 +250,7 @@ describe("the ZIP container", () => {
       zip.subarray(0, -30),
       Buffer.concat([zip, zip]),
       Buffer.from(duplicateNames, "latin1"),
+      await createZip(intactFiles, { extraField: new Map([[0x7075, new Uint8Array(9)]]) }),
     ];
 
     for (const archive of archives) {
@@ -260,7 +261,7 @@ describe("the ZIP container", () => {
   it.each([0, 6])(
     "at level %d never throws or yields other content when damaged",
     async (level) => {
-      const zip = await createZip(intactFiles, level);
+      const zip = await createZip(intactFiles, { level });
       const intactReport = await verifyZip(zip);
       const edits = fc.array(fc.noBias(fc.tuple(fc.nat(zip.length - 1), fc.nat(255))), {
         minLength: 1,

@@ -70,17 +70,21 @@ export function encodeEvent(
   return { envelope, envelopeText, payloadText, leafHash: hashLeaf(envelopeText, crypto) };
 }
 
+function areValuesEqual(left: unknown = null, right: unknown = null): boolean {
+  if (left === right) return true;
+  const areObjects = typeof left === "object" && typeof right === "object";
+  return areObjects && encodeCanonicalJson(left) === encodeCanonicalJson(right);
+}
+
 /** Lists the fields whose JSON values differ. A field that one side lacks counts as null. */
 export function listDifferingFields(
   left: Readonly<Record<string, unknown>>,
   right: Readonly<Record<string, unknown>>,
 ): string[] {
-  const differs = (field: string): boolean =>
-    left[field] !== right[field] &&
-    encodeCanonicalJson(left[field]) !== encodeCanonicalJson(right[field]);
+  const isDifferent = (field: string): boolean => !areValuesEqual(left[field], right[field]);
   return [
-    ...Object.keys(left).filter(differs),
-    ...Object.keys(right).filter((field) => !(field in left) && differs(field)),
+    ...Object.keys(left).filter(isDifferent),
+    ...Object.keys(right).filter((field) => !(field in left) && isDifferent(field)),
   ];
 }
 

@@ -2,6 +2,9 @@
 import { Reader, ZipReader } from "@zip.js/zip.js/lib/zip-core-native.js";
 import type { BundleEntry } from "./bundleFormat";
 
+/** Gives an entry a second name, which only some tools use. A bundle's names are all ASCII. */
+const UNICODE_PATH_FIELD = 0x7075;
+
 /** Random access to a file, so that a bundle of any size is read in constant memory. */
 export type ByteSource = {
   byteCount: number;
@@ -36,6 +39,9 @@ export async function listZipEntries(source: ByteSource): Promise<BundleEntry[]>
     useWebWorkers: false,
   });
   const entries = await reader.getEntries();
+  if (entries.some((entry) => entry.extraField?.has(UNICODE_PATH_FIELD))) {
+    throw new Error("an entry has a Unicode Path extra field");
+  }
   return entries
     .filter((entry) => !entry.filename.endsWith("/") || entry.uncompressedSize > 0)
     .map((entry) => ({

@@ -3,6 +3,7 @@ import {
   Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipWriter,
+  type ZipWriterAddDataOptions,
 } from "@zip.js/zip.js/lib/zip-core-native.js";
 import type { BundleEntry } from "../src/bundleFormat";
 import { getLogOrigin, signCheckpoint } from "../src/checkpoint";
@@ -95,14 +96,16 @@ export function createEntries(files: BundleFiles, chunkSize = 1_000): BundleEntr
   }));
 }
 
-export async function createZip(files: BundleFiles, level = 6): Promise<Uint8Array> {
+export async function createZip(
+  files: BundleFiles,
+  options: ZipWriterAddDataOptions = {},
+): Promise<Uint8Array> {
   const writer = new ZipWriter(new Uint8ArrayWriter(), {
-    level,
     useWebWorkers: false,
     lastModDate: new Date(2027, 2, 11),
     extendedTimestamp: false,
   });
-  for (const [name, bytes] of files) await writer.add(name, new Uint8ArrayReader(bytes));
+  for (const [name, bytes] of files) await writer.add(name, new Uint8ArrayReader(bytes), options);
   return writer.close();
 }
 

@@ -23,9 +23,8 @@ import {
   rejectSuggestion,
 } from "../../../test/suggestions/reviewFixtures";
 import { useTestServer } from "../../../test/testServer";
+import { verifyAllLogs } from "../../../test/verifyAllLogs";
 import { waitUntil } from "../../../test/waitUntil";
-import { listLogs } from "./verificationRepository";
-import { verifyStoredLog } from "./verifyStoredLog";
 
 const server = useTestServer();
 
@@ -40,9 +39,7 @@ function createCheckedClient(client: ApiClient): ApiClient {
       const request = `${method} ${path}`;
       const response = await client[method](path, body);
       expect(response.status, `${request}: ${JSON.stringify(response.body)}`).toBeLessThan(300);
-      for (const log of await listLogs(server.context.database)) {
-        expect((await verifyStoredLog(server.context, log)).failures, request).toEqual([]);
-      }
+      expect(await verifyAllLogs(server.context), request).toEqual([]);
       completedRequests.push(request);
       return response;
     };

@@ -1,7 +1,7 @@
-import { setStringAsync } from "expo-clipboard";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
+import { copyText } from "../../../components/copyText";
 import { Dialog } from "../../../components/Dialog";
 import { Hint } from "../../../components/Hint";
 import { LoadingState } from "../../../components/LoadingState";
@@ -10,7 +10,7 @@ import { RecordList } from "../../../components/RecordList";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { StatusBadge } from "../../../components/StatusBadge";
 import { Text } from "../../../components/Text";
-import { showErrorToast, showToast } from "../../../components/toast";
+import { showErrorToast } from "../../../components/toast";
 import type { RetainedCopy } from "../../../domain/integrity";
 import { useCachedStudy } from "../../../hooks/useCachedStudy";
 import { useAcknowledgeRetainedCopy, useRetainedSnapshot } from "../../../hooks/useIntegrity";
@@ -34,10 +34,9 @@ export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): 
   const findLabel = createLabelLookup(snapshot);
   const time = formatDateTimeInSentence(copy.detectedAt);
 
-  async function copyToClipboard(): Promise<void> {
+  function copyToClipboard(): void {
     const records = differences.map((difference) => formatCopyDifference(difference, findLabel));
-    const text = [copy.studyTitle, ...records, copy.checkpoint].join("\n\n");
-    if (await setStringAsync(text)) showToast({ title: t("common.copied"), icon: "Copy" });
+    copyText([copy.studyTitle, ...records, copy.checkpoint].join("\n\n"));
   }
 
   return (
@@ -55,7 +54,7 @@ export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): 
             variant="outlined"
             size="large"
             isFlexible
-            onPress={() => void copyToClipboard().catch(showErrorToast)}
+            onPress={copyToClipboard}
           />
           <Button
             label={t(copy.isAcknowledged ? "common.close" : "audit.copy.dismiss")}

@@ -79,12 +79,13 @@ export function Trail({
   const toolbar = <TrailToolbar {...filterProps} />;
   const list = (
     <RecordList
+      // Beside its filters, a list that is scrolled down must restart at the first match.
+      key={isExpanded ? JSON.stringify(filterProps.filter) : undefined}
       label={t("audit.timeline.label")}
       items={rows}
       renderItem={renderRow}
       gap={0}
       isNested={isExpanded}
-      toolbar={isExpanded && toolbar}
       header={
         !isExpanded && (
           <>
@@ -124,7 +125,10 @@ export function Trail({
         </>
       }
     >
-      <Card style={[styles.timeline, { marginBottom: bottomInset, paddingBottom: 0 }]}>{list}</Card>
+      <Card gap={4} style={[styles.timeline, { marginBottom: bottomInset, paddingBottom: 0 }]}>
+        {toolbar}
+        {list}
+      </Card>
     </SidebarLayout>
   );
 }
