@@ -43,21 +43,35 @@ export type StudyLookup = StudyReader & {
   getChangedCollections(): Partial<LookupRecords>;
 };
 
-type RecordIndex = Map<unknown, LookupRecord[]>;
+type IndexState = { readCount: number; indexes: Map<PropertyKey, Map<unknown, LookupRecord[]>> };
 
-/** Keyed by array identity, so a device indexes a cached collection once, not once per mutation. */
-const indexesByCollection = new WeakMap<readonly LookupRecord[], Map<PropertyKey, RecordIndex>>();
+/** One mutation reads a collection a few times, which costs less as scans than as a new index. */
+const MAX_UNINDEXED_READ_COUNT = 16;
+
+/** Keyed by array identity, so that an index outlives the lookup that built it. */
+const indexStateByCollection = new WeakMap<readonly LookupRecord[], IndexState>();
 
 function findRecords<Item extends LookupRecord>(
   collection: readonly Item[],
   field: keyof Item,
   value: string,
 ): Item[] {
-  const indexes = indexesByCollection.get(collection) ?? new Map<PropertyKey, RecordIndex>();
-  indexesByCollection.set(collection, indexes);
-  const index: RecordIndex = indexes.get(field) ?? groupBy(collection, (record) => record[field]);
-  indexes.set(field, index);
-  return (index.get(value) ?? []) as Item[];
+  const state: IndexState = indexStateByCollection.get(collection) ?? {
+    readCount: 0,
+    indexes: new Map(),
+  };
+  indexStateByCollection.set(collection, state);
+  state.readCount += 1;
+  if (state.readCount <= MAX_UNINDEXED_READ_COUNT) {
+    return collection.filter((record) => record[field] === value);
+  }
+  if (!state.indexes.has(field)) {
+    state.indexes.set(
+      field,
+      groupBy(collection, (record) => record[field]),
+    );
+  }
+  return (state.indexes.get(field)?.get(value) ?? []) as Item[];
 }
 
 /**

@@ -9,7 +9,8 @@ export const sessions = {
   emptyMessage:
     "Start a session when the team sits down. Its register is kept as evidence of who was in the room.",
   startedAt: "{{date}} · started {{time}}",
-  heldAt: "{{date}} · {{start}}–{{end}}",
+  // U+2060 prevents a line break inside the time range.
+  heldAt: "{{date}} · {{start}}–\u2060{{end}}",
   states: { open: "Open", closed: "Closed", canceled: "Canceled" },
   roles: { chair: "Chair", scribe: "Scribe", observer: "Observer" },
   menu: "Session options",

@@ -15,7 +15,9 @@ type EditableAttendeeRowProps = AttendeeLabelProps & {
 };
 
 /** Widths at a font scale of 1. The parts wrap onto further lines where they do not fit. */
-const WIDTHS = { attendee: 112, presence: 122, role: 280 };
+const WIDTHS = { name: 112, longName: 220, presence: 122, role: 280 };
+/** A name that would break inside a word, or fill three lines, at the narrower width. */
+const LONG_NAME = /\S{11}|.{22}/;
 
 export const EditableAttendeeRow = memo(function EditableAttendeeRow({
   onMark,
@@ -26,6 +28,7 @@ export const EditableAttendeeRow = memo(function EditableAttendeeRow({
   const { fontScale } = useWindowDimensions();
   const { row } = labelProps;
   const name = row.displayName;
+  const nameWidth = LONG_NAME.test(name) ? WIDTHS.longName : WIDTHS.name;
 
   return (
     <View role="group" aria-label={name} style={styles.row}>
@@ -33,7 +36,7 @@ export const EditableAttendeeRow = memo(function EditableAttendeeRow({
         accessibilityHint={t("sessions.register.editHint")}
         pressedScale={0.99}
         onPress={() => onEdit(row.id)}
-        style={[styles.attendee, { flexBasis: WIDTHS.attendee * fontScale }]}
+        style={[styles.attendee, { flexBasis: nameWidth * fontScale }]}
       >
         <AttendeeLabel {...labelProps} isEditable />
       </ScalePressable>

@@ -1,4 +1,5 @@
 import { listLatestAttendances } from "@hazroom/domain/attendees";
+import { groupBy } from "@hazroom/domain/groupBy";
 import type { MutationInput } from "@hazroom/domain/schemas/mutation";
 import type { Attendance, Session } from "@hazroom/domain/schemas/session";
 import { useMemo, useState } from "react";
@@ -37,9 +38,11 @@ export function useRegister({ sessions, attendances }: StudyView, session: Sessi
   const { id, state } = session;
   const isOpen = state === "open";
 
-  const otherAttendances = useStableArray(
-    isOpen ? attendances.filter(({ sessionId }) => sessionId !== id) : [],
+  const partition = useMemo(
+    () => groupBy(attendances, ({ sessionId }) => (sessionId === id ? "own" : "other")),
+    [attendances, id],
   );
+  const otherAttendances = useStableArray((isOpen && partition.get("other")) || []);
   const { offeredRows, lastSession } = useMemo(() => {
     const latestAttendances = listLatestAttendances(sessions, otherAttendances);
     return {
@@ -49,12 +52,12 @@ export function useRegister({ sessions, attendances }: StudyView, session: Sessi
   }, [id, isOpen, sessions, otherAttendances, activeMembers]);
 
   return useMemo(() => {
-    const register = attendances.filter(({ sessionId }) => sessionId === id);
+    const register = partition.get("own") ?? [];
     const marks = listCopiedMarks(register, offeredRows, lastSession?.id);
     return {
       attendances: register,
       rows: isOpen ? listEditableRows(register, offeredRows) : sortByRole(register),
       copy: lastSession && marks.length > 0 ? { lastSession, marks } : null,
     };
-  }, [id, isOpen, attendances, offeredRows, lastSession]);
+  }, [isOpen, partition, offeredRows, lastSession]);
 }
