@@ -1,13 +1,14 @@
 import { createValidationError, type ValidationIssue } from "@hazroom/domain/errors";
 import { TRIM_KEYWORD } from "@hazroom/domain/schemas/primitives";
 import type { FastifySchemaCompiler } from "fastify";
-import Type, { type Static, type TSchema } from "typebox";
+import Type, { type Static, type TObject, type TSchema } from "typebox";
 import { Compile, type Validator } from "typebox/compile";
-import type { TLocalizedValidationError } from "typebox/error";
 import { Convert } from "typebox/value";
 
 const MAX_REPORTED_ISSUES = 20;
 const MAX_ISSUE_PATH_LENGTH = 200;
+
+type FieldPath = (string | number)[];
 
 const validators = new WeakMap<TSchema, Validator>();
 
@@ -19,6 +20,10 @@ function getValidator(schema: TSchema): Validator {
     validators.set(schema, validator);
   }
   return validator;
+}
+
+function isValid(schema: TSchema, value: unknown): boolean {
+  return getValidator(schema).Check(value);
 }
 
 function normalizeString(schema: TSchema, value: string): string {
@@ -35,7 +40,7 @@ function normalizeString(schema: TSchema, value: string): string {
 function normalizeValue(schema: TSchema, value: unknown): unknown {
   if (value === null || (typeof value !== "string" && typeof value !== "object")) return value;
   if (Type.IsUnion(schema)) {
-    const variant = schema.anyOf.find((candidate) => getValidator(candidate).Check(value));
+    const variant = schema.anyOf.find((candidate) => isValid(candidate, value));
     return variant ? normalizeValue(variant, value) : value;
   }
   if (typeof value === "string") return normalizeString(schema, value);
@@ -50,33 +55,48 @@ function normalizeValue(schema: TSchema, value: unknown): unknown {
   return object;
 }
 
-function convertError(error: TLocalizedValidationError): ValidationIssue[] {
-  const segments = error.instancePath.split("/").slice(1);
-  const createIssue = (message: string, ...keys: string[]): ValidationIssue => ({
-    path: [...segments, ...keys].join(".").slice(0, MAX_ISSUE_PATH_LENGTH),
-    message,
-  });
-  switch (error.keyword) {
-    case "required":
-      return error.params.requiredProperties.map((key) => createIssue("is required", key));
-    case "additionalProperties":
-      return error.params.additionalProperties
-        .slice(0, MAX_REPORTED_ISSUES)
-        .map((key) => createIssue("is not allowed", key));
-    case "boolean":
-      return [createIssue("is not allowed")];
-    default:
-      return [createIssue(error.message)];
-  }
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
-/** Keeps the first issue of each path: a nullable field also reports that it is not null. */
-function listIssues(validator: Validator, value: unknown): ValidationIssue[] {
-  return validator
-    .Errors(value)
-    .flatMap(convertError)
-    .filter((issue, index, all) => all.findIndex(({ path }) => path === issue.path) === index)
-    .slice(0, MAX_REPORTED_ISSUES);
+/**
+ * Lists one issue for each invalid field. TypeBox's error report interprets the whole value, which
+ * takes a second for a large one, so compiled checks find the invalid parts first.
+ */
+function listIssues(rootSchema: TSchema, rootValue: unknown): ValidationIssue[] {
+  const issues: ValidationIssue[] = [];
+
+  function addIssue(path: FieldPath, message: string): void {
+    if (issues.length === MAX_REPORTED_ISSUES) return;
+    issues.push({ path: path.join(".").slice(0, MAX_ISSUE_PATH_LENGTH), message });
+  }
+
+  function inspectFields(schema: TObject, value: Record<string, unknown>, path: FieldPath): void {
+    for (const [key, property] of Object.entries(schema.properties)) {
+      if (value[key] !== undefined) inspectValue(property, value[key], [...path, key]);
+      else if (schema.required?.includes(key)) addIssue([...path, key], "is required");
+    }
+    if ((schema as { additionalProperties?: unknown }).additionalProperties !== false) return;
+    const unknownKeys = Object.keys(value).filter((key) => !Object.hasOwn(schema.properties, key));
+    for (const key of unknownKeys.slice(0, MAX_REPORTED_ISSUES))
+      addIssue([...path, key], "is not allowed");
+  }
+
+  function inspectValue(schema: TSchema, value: unknown, path: FieldPath): void {
+    const previousCount = issues.length;
+    if (previousCount === MAX_REPORTED_ISSUES || isValid(schema, value)) return;
+
+    if (Type.IsObject(schema) && isObject(value)) inspectFields(schema, value, path);
+    if (Type.IsArray(schema) && Array.isArray(value)) {
+      value.forEach((item, index) => inspectValue(schema.items, item, [...path, index]));
+    }
+    if (issues.length > previousCount) return;
+    const [error] = getValidator(schema).Errors(value);
+    if (error) addIssue([...path, ...error.instancePath.split("/").slice(1)], error.message);
+  }
+
+  inspectValue(rootSchema, rootValue, []);
+  return issues;
 }
 
 /** TypeBox checks an array's length only after all of its items, however many there are. */
@@ -87,17 +107,16 @@ function assertArrayLengths(schema: TSchema, value: unknown, path: string[]): vo
     const message = `must not have more than ${maxItems} items`;
     throw createValidationError({ path: path.join("."), message });
   }
-  if (typeof value !== "object" || value === null || !Type.IsObject(schema)) return;
+  if (!isObject(value) || !Type.IsObject(schema)) return;
   for (const [key, property] of Object.entries(schema.properties)) {
-    assertArrayLengths(property, (value as Record<string, unknown>)[key], [...path, key]);
+    assertArrayLengths(property, value[key], [...path, key]);
   }
 }
 
 /** Validates and normalises `value`, or throws `validation_failed`. */
 export function parseInput<Schema extends TSchema>(schema: Schema, value: unknown): Static<Schema> {
   assertArrayLengths(schema, value, []);
-  const validator = getValidator(schema);
-  if (!validator.Check(value)) throw createValidationError(...listIssues(validator, value));
+  if (!isValid(schema, value)) throw createValidationError(...listIssues(schema, value));
   return normalizeValue(schema, value) as Static<Schema>;
 }
 
