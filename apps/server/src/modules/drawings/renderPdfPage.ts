@@ -15,16 +15,32 @@ const PDFJS_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve("pdfjs-dist/package.json"),
 );
 
-/** Renders one page. `pageNumber` may be null only for a PDF that has no other page. */
+const CONTENT_LOSS_WARNING =
+  /ignoring (errors|XObject|sub-stream)|Unable to decode|Invalid stream|Filter .+ is not supported|Error during font loading/;
+
+/**
+ * Renders one page, or throws if part of it is missing from the result. `pageNumber` may be null
+ * only for a PDF that has no other page. Call it only in a process that does nothing else.
+ */
 export async function renderPdfPage(
   bytes: Buffer,
   pageNumber: number | null,
 ): Promise<DrawingImage> {
+  // pdf.js reports skipped content only on the console. With `stopAtErrors` it still resolves, and
+  // leaves the page blank.
+  const warnings: string[] = [];
+  const { warn } = console;
+  console.warn = (message: unknown) => void warnings.push(String(message));
+  const image = await rasterizePage(bytes, pageNumber).finally(() => (console.warn = warn));
+  const contentLoss = warnings.find((warning) => CONTENT_LOSS_WARNING.test(warning));
+  if (contentLoss !== undefined) throw new Error(contentLoss);
+  return image;
+}
+
+async function rasterizePage(bytes: Buffer, pageNumber: number | null): Promise<DrawingImage> {
   const document = await getDocument({
     data: new Uint8Array(bytes),
     isEvalSupported: false,
-    // By default pdf.js draws what it can, which could leave a valve off the sheet.
-    stopAtErrors: true,
     cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
     standardFontDataUrl: `${PDFJS_DIRECTORY}/standard_fonts/`,
     wasmUrl: `${PDFJS_DIRECTORY}/wasm/`,

@@ -70,7 +70,7 @@ it("finds its import and drawing workers in the production build", async () => {
       await writeXlsx(createGrid()),
       MODEL,
     ),
-    postDrawing(client, study.id, {}, createPdf("0 0 12 12", "")),
+    postDrawing(client, study.id, { page: "2" }, createPdf("0 0 12 12", "", "")),
   ]);
 
   expect(responses.map(({ status }) => status)).toEqual([201, 201]);

@@ -67,7 +67,6 @@ export function DecisionRecordActions({
       {recommendation && (
         <Button
           label={t("suggestions.card.open", { label: formatRecommendationLabel(recommendation) })}
-          icon="TaskSquare"
           variant="tonal"
           size="large"
           onPress={() => openRecord(suggestion.studyId, "Recommendations", recommendation.id)}

@@ -56,6 +56,6 @@ export function ModelEvidence({ suggestion }: { suggestion: Suggestion }): React
 
 const styles = StyleSheet.create({
   basis: { flexGrow: 20, flexShrink: 1, flexBasis: 300 },
-  plain: { backgroundColor: "transparent" },
+  plain: { borderWidth: 0, backgroundColor: "transparent" },
   confidence: { flexGrow: 1, flexShrink: 1, flexBasis: 316, justifyContent: "center" },
 });

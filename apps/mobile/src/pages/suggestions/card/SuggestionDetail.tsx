@@ -2,12 +2,14 @@ import type { StudySnapshot } from "@hazroom/domain/schemas/changes";
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
 import { Column } from "../../../components/Column";
 import { DetailPane } from "../../../components/DetailPane";
 import { Notice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useLayout } from "../../../theme/useLayout";
 import { RecordHistory } from "../../audit/RecordHistory";
 import { DeciderNote } from "../decision/DeciderNote";
 import { DecisionDialogs } from "../decision/DecisionDialogs";
@@ -47,6 +49,7 @@ export function SuggestionDetail({
   onSelect,
 }: SuggestionDetailProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const isOnline = useIsOnline();
   const isInHistory = queue.filters.view === "history";
   const isArchived = snapshot.study.status === "archived";
@@ -78,6 +81,7 @@ export function SuggestionDetail({
           size="large"
           isFlexible
           isDisabled={!isOnline}
+          style={!isCompact && styles.wideButton}
           onPress={() => {
             // The first card is open without being selected, and would close on rotation.
             onSelect(suggestion.id);
@@ -157,3 +161,5 @@ export function SuggestionDetail({
     </>
   );
 }
+
+const styles = StyleSheet.create({ wideButton: { minWidth: 160 } });

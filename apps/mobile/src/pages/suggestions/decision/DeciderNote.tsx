@@ -29,7 +29,7 @@ export function DeciderNote({
   if (isArchived) return <Hint icon="Lock" message={t("common.archivedReadOnly")} />;
   if (!decider.canDecide) {
     return (
-      <Row justify="space-between" gap={0} isWrapping>
+      <Row justify={isCompact ? "center" : "space-between"} gap={0} isWrapping>
         <Hint icon="Lock" message={t("suggestions.decision.engineersOnly")} />
         <EngineerSignInButton label={t("suggestions.decision.engineerSignIn")} decider={decider} />
       </Row>

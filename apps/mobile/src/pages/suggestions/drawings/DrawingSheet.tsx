@@ -61,13 +61,12 @@ export function DrawingSheet({
   );
 }
 
-// A sheet is white in both themes.
+// A sheet is white in both themes. There is no default border: zoomed in, it would cover tags.
 const styles = StyleSheet.create({
   region: {
     position: "absolute",
-    borderWidth: StyleSheet.hairlineWidth,
     borderStyle: "dashed",
     borderColor: LIGHT_COLORS.info,
-    backgroundColor: `${LIGHT_COLORS.info}1F`,
+    backgroundColor: `${LIGHT_COLORS.info}26`,
   },
 });
