@@ -1,3 +1,4 @@
+import { decideByApi } from "../suggestions/reviewActions";
 import { signIn } from "../support/app";
 import { expect, test } from "../support/fixtures";
 import {
@@ -197,4 +198,23 @@ test("an owner finds their work across studies, offline too, and may only move i
 
   await getButton(page, "Back").click();
   await expect(ownedRows).toHaveText([/LAHH-310/]);
+});
+
+test("a later rejection of its suggestion flags a recommendation for review", async ({
+  page,
+  api,
+  workshop: { chair, study },
+}) => {
+  const [suggestion] = await api.addSuggestions(chair, study.id);
+  await decideByApi(chair, suggestion);
+  const successor = await chair.request("POST", `/suggestions/${suggestion.id}/supersede`, {
+    reason: "New drawing revision",
+  });
+  await decideByApi(chair, successor, "NRV-101B is on revision D");
+  await openStudyTab(page, chair, study, "Recommendations");
+
+  await expect(getListRow(page, "Recommendations", "R-1")).toContainText("Flagged for review");
+  await expect(getRegion(page, "Details")).toContainText("rejected it: NRV-101B is on revision D");
+  await getButton(page, "See the decision").click();
+  await expect(page).toHaveURL(new RegExp(`/suggestions/${successor.id}`));
 });

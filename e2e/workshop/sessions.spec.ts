@@ -6,6 +6,8 @@ import {
   chooseRole,
   closeSession,
   createMarkMutation,
+  createQuestionMutation,
+  createRecommendationMutation,
   createSessionMutations,
   getAttendee,
   getButton,
@@ -193,4 +195,33 @@ test("a session left open takes its actual end time, and a mistaken one is cance
       { state: "closed", endedAt: "2024-03-12T01:40:00.000Z" },
       { state: "canceled", cancelReason: "Started by mistake" },
     ]);
+});
+
+test("an archived study's register, questions and recommendations are read-only", async ({
+  page,
+  api,
+  workshop: { chair, study },
+}) => {
+  await api.sendMutations(chair, study.id, [
+    ...createSessionMutations(listTeam(chair), "2024-03-11").mutations,
+    createQuestionMutation("Is T-310 bunded?"),
+    createRecommendationMutation("Test LAHH-310"),
+  ]);
+  await openStudyTab(page, chair, study, "Sessions");
+  await chair.request("POST", `/studies/${study.id}/archive`);
+  const details = getRegion(page, "Details");
+
+  for (const [tab, text] of [
+    ["Sessions", "Present · 2"],
+    ["Parked", "T-310"],
+    ["Recommendations", "LAHH-310"],
+  ]) {
+    await openTab(page, tab);
+    await expect(details).toContainText(text);
+    await expect(details.getByRole("textbox").or(details.getByRole("switch"))).toHaveCount(0);
+    await expect(
+      getButton(page, /^(Add|Close|Correct|Edit|Link|Make|Move|Park|Refer|Save|Start) /),
+    ).toHaveCount(0);
+  }
+  await expect(getButton(page, "Owner: No owner")).toBeDisabled();
 });

@@ -73,7 +73,7 @@ export const recommendations = {
     inWeeks: "In {{count}} weeks",
     inMonths_one: "In {{count}} month",
     inMonths_other: "In {{count}} months",
-    past: "This date has already passed.",
+    past: "{{date}}, which has already passed",
     reasonRequired: "Enter a reason for moving the date later or clearing it.",
     title: "Change due date",
     hint: "The first due date stays visible.",

@@ -1,5 +1,5 @@
 import type { RecommendationStatus } from "@hazroom/domain/schemas/recommendation";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { useLayout } from "../../theme/useLayout";
@@ -10,6 +10,9 @@ type RecommendationActionsProps = {
   onOpenDialog: (dialog: "close" | "reopen") => void;
 };
 
+/** The move button reverses after a tap, so a double tap would otherwise undo the move. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 export function RecommendationActions({
   status,
   onMove,
@@ -17,6 +20,13 @@ export function RecommendationActions({
 }: RecommendationActionsProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const [isMoveBlocked, setIsMoveBlocked] = useState(false);
+
+  useEffect(() => {
+    if (!isMoveBlocked) return;
+    const timer = setTimeout(() => setIsMoveBlocked(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isMoveBlocked]);
 
   if (status === "closed") {
     return (
@@ -29,7 +39,7 @@ export function RecommendationActions({
         />
         <Button
           label={t("recommendations.reopen.action")}
-          icon="RotateLeft"
+          icon={isCompact ? undefined : "RotateLeft"}
           variant="tonal"
           size="large"
           onPress={() => onOpenDialog("reopen")}
@@ -49,7 +59,11 @@ export function RecommendationActions({
         accessibilityLabel={moveLabel}
         variant="tonal"
         size="large"
-        onPress={() => onMove(nextStatus)}
+        isDisabled={isMoveBlocked}
+        onPress={() => {
+          setIsMoveBlocked(true);
+          onMove(nextStatus);
+        }}
       />
       <Button
         label={isCompact ? t("common.close") : closeLabel}

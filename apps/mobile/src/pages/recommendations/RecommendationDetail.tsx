@@ -6,23 +6,18 @@ import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { Column } from "../../components/Column";
 import { DetailPane } from "../../components/DetailPane";
 import { FormNodeField, FormTextField } from "../../components/form/fields";
 import { Hint } from "../../components/Hint";
 import { IconButton } from "../../components/IconButton";
 import { IconContainer } from "../../components/IconContainer";
-import { LabeledValue } from "../../components/LabeledValue";
 import { ListItem } from "../../components/ListItem";
-import { Notice } from "../../components/Notice";
 import { PickerField } from "../../components/PickerField";
 import { SectionLabel } from "../../components/SectionLabel";
-import { Text } from "../../components/Text";
 import { showErrorToast } from "../../components/toast";
 import type { StudyView } from "../../domain/StudyView";
 import { useEnqueueMutation } from "../../hooks/useEnqueueMutation";
-import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { usePrincipal } from "../../hooks/usePrincipal";
 import { formatDate } from "../../i18n/formatDate";
 import { RecordHistory } from "../audit/RecordHistory";
@@ -35,11 +30,13 @@ import { CloseRecommendationSheet } from "./CloseRecommendationSheet";
 import { DueDateField } from "./DueDateField";
 import { LopaSheet } from "./LopaSheet";
 import { OriginTile } from "./OriginTile";
+import { OutcomeCard } from "./OutcomeCard";
 import { OwnerField } from "./OwnerField";
 import { ReasonedEditSheet } from "./ReasonedEditSheet";
 import { RecommendationActions } from "./RecommendationActions";
 import { RecommendationBadge } from "./RecommendationBadge";
 import { ReopenDialog } from "./ReopenDialog";
+import { ReviewFlagNotice } from "./ReviewFlagNotice";
 import { StatusSteps } from "./StatusSteps";
 import type { RecommendationChanges } from "./useEditRecommendation";
 
@@ -58,12 +55,10 @@ export function RecommendationDetail({
   today,
 }: RecommendationDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { id, studyId, node, status, outcome, closedNote, dueDate, originalDueDate } =
-    recommendation;
+  const { id, studyId, node, status, dueDate, originalDueDate } = recommendation;
   const { photoIds, isLopaReferral, lopaReference } = recommendation;
   const principal = usePrincipal(snapshot);
   const enqueueMutation = useEnqueueMutation(studyId);
-  const openRecord = useOpenRecord();
   const [dialog, setDialog] = useState<"reword" | "dueDate" | "close" | "reopen" | "lopa">();
   const sheetProps = { recommendation, onClose: () => setDialog(undefined) };
 
@@ -112,38 +107,9 @@ export function RecommendationDetail({
         >
           <RecommendationBadge recommendation={recommendation} today={today} />
         </RecordHeading>
-        {rejection && (
-          <Notice
-            tone="neutral"
-            icon="Flag"
-            title={t("recommendations.flagged.title")}
-            message={t("recommendations.flagged.message", {
-              name: rejection.decidedByName ?? "",
-              reason: rejection.rejectReason ?? "",
-            })}
-            action={{
-              label: t("recommendations.flagged.open"),
-              onPress: () => openRecord(studyId, "Suggestions", rejection.id),
-            }}
-          />
-        )}
+        {rejection && <ReviewFlagNotice rejection={rejection} />}
         <StatusSteps recommendation={recommendation} />
-        {(status === "closed" || closedNote !== null) && (
-          <Card
-            variant="outlined"
-            title={t(
-              outcome === null
-                ? "recommendations.close.noOutcome"
-                : `recommendations.close.outcomes.${outcome}`,
-            )}
-          >
-            {closedNote !== null && (
-              <LabeledValue label={t("recommendations.close.note")}>
-                <Text selectable>{closedNote}</Text>
-              </LabeledValue>
-            )}
-          </Card>
-        )}
+        <OutcomeCard recommendation={recommendation} />
         <TileRow>
           <OwnerField
             recommendations={snapshot.recommendations}

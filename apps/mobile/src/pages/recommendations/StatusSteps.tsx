@@ -22,6 +22,8 @@ export function StatusSteps({ recommendation }: { recommendation: Recommendation
   const { id, studyId, lastSequence, status, createdAt } = recommendation;
   const { data: events } = useRecordEvents(studyId, id, lastSequence);
   const currentIndex = STATUSES.indexOf(status);
+  const isClosed = status === "closed";
+  const reachedColor = isClosed ? "onSurfaceVariant" : "info";
   const areLabelsBelow = isCompact && !hasLargeText;
 
   /** The date of a move comes from the history, and is left out until that has loaded. */
@@ -61,17 +63,19 @@ export function StatusSteps({ recommendation }: { recommendation: Recommendation
 
   function renderStep(step: RecommendationStatus, index: number): ReactNode {
     const isReached = index <= currentIndex;
-    const reachedIcon = index < currentIndex || status === "closed" ? "TickCircle" : "RecordCircle";
+    const reachedIcon = index < currentIndex || isClosed ? "TickCircle" : "RecordCircle";
     return (
       <Fragment key={step}>
         {index > 0 && !hasLargeText && (
-          <View style={[styles.line, isReached && styles.reachedLine]} />
+          <View
+            style={[styles.line, isReached && styles.reachedLine, isClosed && styles.closedLine]}
+          />
         )}
         <Row gap={10}>
           <Icon
             name={isReached ? reachedIcon : "Record"}
             size={30}
-            color={isReached ? "info" : "outline"}
+            color={isReached ? reachedColor : "outline"}
             isBold={isReached}
           />
           {!areLabelsBelow && renderLabel(step, index)}
@@ -106,4 +110,5 @@ const useStyles = createStyles(({ colors }) => ({
   equalLabel: { flex: 1 },
   line: { flex: 1, height: 3, borderRadius: 2, backgroundColor: colors.outline, opacity: 0.3 },
   reachedLine: { backgroundColor: colors.info, opacity: 1 },
+  closedLine: { backgroundColor: colors.onSurfaceVariant },
 }));

@@ -11,4 +11,4 @@ export function TileRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexShrink: 1, flexBasis: 230 } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, flexShrink: 1, flexBasis: 236 } });

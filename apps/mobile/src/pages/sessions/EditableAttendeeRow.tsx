@@ -15,7 +15,7 @@ type EditableAttendeeRowProps = AttendeeLabelProps & {
 };
 
 /** Widths at a font scale of 1. The parts wrap onto further lines where they do not fit. */
-const WIDTHS = { name: 112, longName: 220, presence: 122, role: 280 };
+const WIDTHS = { name: 112, longName: 220, presence: 122, role: 296 };
 /** A name that would break inside a word, or fill three lines, at the narrower width. */
 const LONG_NAME = /\S{11}|.{22}/;
 
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 8,
   },
-  attendee: { flexGrow: 6, flexShrink: 1, flexDirection: "row", minHeight: TOUCH_TARGET },
+  // Takes nearly all spare width, so that the controls of every row line up.
+  attendee: { flexGrow: 999, flexShrink: 1, flexDirection: "row", minHeight: TOUCH_TARGET },
   role: { flexGrow: 1, flexShrink: 1 },
 });

@@ -12,10 +12,16 @@ type RegisterFooterProps = {
   snapshot: StudyView;
   session: Session;
   attendances: readonly Attendance[];
+  children: ReactNode;
 };
 
-/** A session's addenda and history. */
-export function RegisterFooter({ snapshot, session, attendances }: RegisterFooterProps): ReactNode {
+/** A session's addenda and history, under `children`. */
+export function RegisterFooter({
+  snapshot,
+  session,
+  attendances,
+  children,
+}: RegisterFooterProps): ReactNode {
   const { t } = useTranslation();
   const [isHistoryRequested, setIsHistoryRequested] = useState(false);
   // The history of a live register is loaded on request, because each mark would load it again.
@@ -24,6 +30,7 @@ export function RegisterFooter({ snapshot, session, attendances }: RegisterFoote
 
   return (
     <Column gap={16} style={styles.footer}>
+      {children}
       <CommentSection snapshot={snapshot} targetId={session.id} kind="addendum">
         {!isHistoryVisible && (
           <Button

@@ -2,30 +2,27 @@ import { validateRegister } from "@hazroom/domain/register";
 import type { Session } from "@hazroom/domain/schemas/session";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionMenu } from "../../components/ActionMenu";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "../../components/Button";
-import { Column } from "../../components/Column";
 import { DetailPane } from "../../components/DetailPane";
 import { playWarningHaptic } from "../../components/haptics";
 import { Hint } from "../../components/Hint";
-import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Row";
-import { Text } from "../../components/Text";
 import { showErrorToast } from "../../components/toast";
 import type { StudyView } from "../../domain/StudyView";
 import { useEnqueueMutation } from "../../hooks/useEnqueueMutation";
-import { formatLongDate, formatWeekdayDate } from "../../i18n/formatDate";
 import { useLayout } from "../../theme/useLayout";
 import { RejectedChangeNotice } from "../records/RejectedChangeNotice";
 import { CancelSessionDialog } from "./CancelSessionDialog";
 import { CloseSessionSheet } from "./CloseSessionSheet";
 import { GuestSheet } from "./GuestSheet";
 import { RegisterFooter } from "./RegisterFooter";
+import { RegisterHeader } from "./RegisterHeader";
 import { RegisterList } from "./RegisterList";
 import { RegisterRuleBadges } from "./RegisterRuleBadges";
 import { SessionEndSummary } from "./SessionEndSummary";
-import { formatSessionName, formatSessionTimes } from "./sessionText";
+import { formatSessionName } from "./sessionText";
 import { useRegister } from "./useRegister";
 import { ViolationNotice } from "./ViolationNotice";
 
@@ -36,6 +33,9 @@ type SessionDetailProps = {
   canManage: boolean;
 };
 
+/** Below this window height, divided by the font scale, the header and Close scroll with the rows. */
+const MIN_HEIGHT_FOR_PINNING = 700;
+
 export function SessionDetail({
   snapshot,
   session,
@@ -44,11 +44,15 @@ export function SessionDetail({
 }: SessionDetailProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isExpanded } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNING || (isExpanded && fontScale === 1);
   const { study, syncStateById } = snapshot;
   const { attendances, rows, copy } = useRegister(snapshot, session);
   const enqueueMutation = useEnqueueMutation(study.id);
   const [dialog, setDialog] = useState<"guest" | "guestScribe" | "close" | "cancel">();
   const [isCloseRefused, setIsCloseRefused] = useState(false);
+  // Decided once, so that the offer does not vanish and shift the rows while they are being marked.
+  const [isCopyOffered] = useState(copy !== null && copy.marks.length > attendances.length);
 
   const isOpen = session.state === "open";
   const isLive = isOpen && study.status === "active";
@@ -57,12 +61,8 @@ export function SessionDetail({
   if (isCloseRefused && violations.length === 0) setIsCloseRefused(false);
 
   const closeDialog = (): void => setDialog(undefined);
-  const copyAction = copy && {
-    label: t("sessions.register.copy"),
-    icon: "Copy" as const,
-    onPress: () => void enqueueMutation(...copy.marks).catch(showErrorToast),
-  };
-  const AddGuestButton = isCompact ? IconButton : Button;
+  const copyLastSession =
+    copy && ((): void => void enqueueMutation(...copy.marks).catch(showErrorToast));
 
   function requestClose(): void {
     if (violations.length === 0) return setDialog("close");
@@ -82,55 +82,32 @@ export function SessionDetail({
   }
 
   const header = (
-    <Row>
-      <Column flex={1} gap={2}>
-        <Text variant={isCompact ? "titleMedium" : "titleLarge"} isHeading>
-          {t("sessions.register.title", { session: formatSessionName(session) })}
-        </Text>
-        <Text variant="label">
-          {formatSessionTimes(
-            session,
-            (isCompact ? formatWeekdayDate : formatLongDate)(session.date),
-          )}
-        </Text>
-      </Column>
-      {isEditable && (
-        <>
-          <AddGuestButton
-            label={t("sessions.attendee.addGuest")}
-            icon="UserAdd"
-            variant="tonal"
-            onPress={() => setDialog("guest")}
-          />
-          <ActionMenu
-            label={t("sessions.menu")}
-            items={[
-              copyAction,
-              {
-                label: t("sessions.cancel.action"),
-                icon: "Forbidden2",
-                isDestructive: true,
-                onPress: () => setDialog("cancel"),
-              },
-            ]}
-          />
-        </>
-      )}
-    </Row>
+    <RegisterHeader
+      session={session}
+      isEditable={isEditable}
+      onAddGuest={() => setDialog("guest")}
+      onCopy={copyLastSession}
+      onCancel={() => setDialog("cancel")}
+    />
+  );
+  const actionsNote = renderActionsNote();
+  const actions = isEditable && (
+    <Button label={t("sessions.close.action")} icon="Lock" size="large" onPress={requestClose} />
   );
 
-  const notices = (
+  const listHeader = (
     <>
+      {!isPinned && header}
       {[session, ...rows].some(({ id }) => syncStateById.get(id) === "rejected") && (
         <RejectedChangeNotice />
       )}
       {!isOpen && <SessionEndSummary session={session} />}
       {isOpen && !isExpanded && (
-        <Row gap={6} isWrapping>
+        <Row gap={6} isWrapping style={styles.badges}>
           <RegisterRuleBadges attendances={attendances} />
         </Row>
       )}
-      {isEditable && copy && copyAction && copy.marks.length > attendances.length && (
+      {isEditable && isCopyOffered && copy && copyLastSession && (
         <Notice
           icon="Profile2User"
           message={t("sessions.register.copyHint", {
@@ -138,7 +115,7 @@ export function SessionDetail({
             session: formatSessionName(copy.lastSession),
           })}
         >
-          <Button {...copyAction} />
+          <Button label={t("sessions.register.copy")} icon="Copy" onPress={copyLastSession} />
         </Notice>
       )}
     </>
@@ -146,28 +123,17 @@ export function SessionDetail({
 
   return (
     <>
-      <DetailPane
-        isScrollable={false}
-        header={header}
-        actionsNote={renderActionsNote()}
-        actions={
-          isEditable && (
-            <Button
-              label={t("sessions.close.action")}
-              icon="Lock"
-              size="large"
-              onPress={requestClose}
-            />
-          )
-        }
-      >
+      <DetailPane isScrollable={false} {...(isPinned && { header, actionsNote, actions })}>
         <RegisterList
           snapshot={snapshot}
           rows={rows}
           isEditable={isEditable}
-          header={notices}
+          header={listHeader}
           footer={
-            <RegisterFooter snapshot={snapshot} session={session} attendances={attendances} />
+            <RegisterFooter snapshot={snapshot} session={session} attendances={attendances}>
+              {!isPinned && actionsNote}
+              {!isPinned && actions}
+            </RegisterFooter>
           }
         />
       </DetailPane>
@@ -192,3 +158,5 @@ export function SessionDetail({
     </>
   );
 }
+
+const styles = StyleSheet.create({ badges: { marginBottom: 4 } });

@@ -1,0 +1,67 @@
+import type { Session } from "@hazroom/domain/schemas/session";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionMenu } from "../../components/ActionMenu";
+import { Button } from "../../components/Button";
+import { Column } from "../../components/Column";
+import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import { formatLongDate, formatWeekdayDate } from "../../i18n/formatDate";
+import { useLayout } from "../../theme/useLayout";
+import { formatSessionName, formatSessionTimes } from "./sessionText";
+
+type RegisterHeaderProps = {
+  session: Session;
+  isEditable: boolean;
+  onAddGuest: () => void;
+  /** Null when "Same as last session" has nobody to mark. */
+  onCopy: (() => void) | null;
+  onCancel: () => void;
+};
+
+export function RegisterHeader({
+  session,
+  isEditable,
+  onAddGuest,
+  onCopy,
+  onCancel,
+}: RegisterHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const AddGuestButton = isCompact ? IconButton : Button;
+  const date = isCompact ? formatWeekdayDate(session.date) : formatLongDate(session.date);
+
+  return (
+    <Row>
+      <Column flex={1} gap={2}>
+        <Text variant={isCompact ? "titleMedium" : "titleLarge"} isHeading>
+          {t("sessions.register.title", { session: formatSessionName(session) })}
+        </Text>
+        <Text variant="label">{formatSessionTimes(session, date)}</Text>
+      </Column>
+      {isEditable && (
+        <>
+          <AddGuestButton
+            label={t("sessions.attendee.addGuest")}
+            icon="UserAdd"
+            variant="tonal"
+            onPress={onAddGuest}
+          />
+          <ActionMenu
+            label={t("sessions.menu")}
+            items={[
+              onCopy && { label: t("sessions.register.copy"), icon: "Copy", onPress: onCopy },
+              {
+                label: t("sessions.cancel.action"),
+                icon: "Forbidden2",
+                isDestructive: true,
+                onPress: onCancel,
+              },
+            ]}
+          />
+        </>
+      )}
+    </Row>
+  );
+}
