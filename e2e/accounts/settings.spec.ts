@@ -1,5 +1,6 @@
 import { openStudy, openTab, signIn } from "../support/app";
 import { expect, test } from "../support/fixtures";
+import { VIEWPORTS } from "../support/viewports";
 import {
   clickButton,
   expectHeading,
@@ -61,6 +62,8 @@ test("unsynced work blocks deleting the account, and survives signing out", asyn
 
   await clickButton(page, "Back");
   await clickButton(page, "Sign out");
+  // The open dialog must survive a change of size class.
+  await page.setViewportSize(VIEWPORTS.phone);
   await expect(page.getByRole("dialog")).toContainText(/items? ha(s|ve)n’t synced/);
   await clickButton(page.getByRole("dialog"), "Sign out");
   await expectText(page, "Sign in to join your workshop.");

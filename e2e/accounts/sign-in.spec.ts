@@ -50,10 +50,13 @@ test("a link survives a mail scanner, replaces the signed-in user and works once
   await signIn(page, workshop.chair);
   await page.goto(link);
   await expectText(page, "Amara Okonkwo is signed in on this device");
-  await clickButton(page, "Sign in");
+  await clickButton(page, "Choose a new password");
+  await fillField(page, "New password", "relief valve staple");
+  await clickButton(page, "Save and sign in");
 
   await expectText(page, "No studies yet");
   await expect(page).not.toHaveURL(/code=/);
+  expect((await api.signInUser(otherUser.email, "relief valve staple")).id).toBe(otherUser.id);
 
   await clickButton(scanner, "Sign in");
   await expectHeading(scanner, "This link no longer works");

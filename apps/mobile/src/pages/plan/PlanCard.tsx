@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
@@ -11,6 +11,7 @@ import { Text } from "../../components/Text";
 import { useEntitlement } from "../../hooks/useEntitlement";
 import { useLayout } from "../../theme/useLayout";
 import { ManageSubscriptionButton } from "./ManageSubscriptionButton";
+import { NoBillingPageDialog } from "./NoBillingPageDialog";
 import { getSubscriptionState } from "./subscriptionState";
 
 const BADGE_BY_STATE = {
@@ -27,6 +28,7 @@ export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElemen
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const entitlement = useEntitlement();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { plan, studyCount, studyLimit } = entitlement;
   const state = getSubscriptionState(entitlement);
   const usage =
@@ -45,7 +47,7 @@ export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElemen
   const actions = (
     <Row isWrapping>
       <View style={styles.action}>
-        <ManageSubscriptionButton />
+        <ManageSubscriptionButton onNoBillingPage={() => setIsDialogOpen(true)} />
       </View>
       {onCompare && (
         <Button
@@ -79,6 +81,7 @@ export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElemen
         </Column>
       </Row>
       {isCompact && actions}
+      {isDialogOpen && <NoBillingPageDialog onClose={() => setIsDialogOpen(false)} />}
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import { Card } from "../../components/Card";
 import { ListItem } from "../../components/ListItem";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { useLayout } from "../../theme/useLayout";
 import { SignOutButton } from "../auth/SignOutButton";
 import { DividedList } from "../../components/DividedList";
 import { SettingsRow } from "./SettingsRow";
@@ -14,10 +13,8 @@ import { SettingsRow } from "./SettingsRow";
 export function UserCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact } = useLayout();
   const { displayName } = useCurrentUser();
   const { workspace } = useWorkspace();
-  const signOutButton = <SignOutButton variant="tonal" />;
 
   return (
     <Card>
@@ -27,7 +24,7 @@ export function UserCard(): ReactElement {
           leading={<Avatar name={displayName} tone="strong" />}
           title={displayName}
           subtitle={t("settings.signedIn")}
-          trailing={!isCompact && signOutButton}
+          trailing={<SignOutButton variant="tonal" />}
         />
         <SettingsRow
           icon="UserEdit"
@@ -42,7 +39,6 @@ export function UserCard(): ReactElement {
           onPress={() => navigation.navigate("Workspaces")}
         />
       </DividedList>
-      {isCompact && signOutButton}
     </Card>
   );
 }
