@@ -109,6 +109,8 @@ test("fails Verify, and the event's own check, for a log rewritten without the k
   await api.sendMutations(chair, study.id, [createQuestion(QUESTION)]);
   await signIn(page, chair);
   await openStudy(page, study.title);
+  await openTab(page, "Parked");
+  await expect(getVisibleText(page, QUESTION).first()).toBeVisible();
   await forgeQuestion(server.databaseUrl, study.id);
   await getButton(page, "Audit trail").click();
 

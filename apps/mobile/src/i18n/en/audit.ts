@@ -234,7 +234,7 @@ export const audit = {
   },
   verifier: {
     title: "Verify an evidence bundle",
-    subtitle: "Checked on this device. Nothing is uploaded.",
+    subtitle: "Nothing leaves this device",
     introduction:
       "An evidence bundle is a study’s complete signed history, with its photos and drawings. Check that nothing in it has changed, then read who did what and when.",
     choose: "Choose a bundle",

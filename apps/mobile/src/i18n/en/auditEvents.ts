@@ -65,6 +65,7 @@ export const auditEvents = {
     reworded: "reworded a recommendation",
     assigned: "changed a recommendation’s owner",
     dated: "changed a recommendation’s due date",
+    assignedAndDated: "changed a recommendation’s owner and due date",
     referred: "referred a recommendation to LOPA",
     referralChanged: "changed a recommendation’s LOPA referral",
     outcomeChanged: "changed a recommendation’s outcome",

@@ -51,14 +51,6 @@ export function streamEventRows(
   );
 }
 
-/** Yields a log's events in order, in batches. */
-export async function* streamEvents(
-  transaction: Transaction,
-  logId: string,
-): AsyncGenerator<AuditEvent[]> {
-  for await (const rows of streamEventRows(transaction, logId)) yield parseEventRows(rows);
-}
-
 /** Counts the events after `sequence` that changed the study's content. */
 export async function countChangesAfter(
   database: Database,

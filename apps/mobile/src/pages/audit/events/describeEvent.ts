@@ -34,7 +34,7 @@ function findRecommendationVariant(record: RecordFields, previous: RecordFields)
     return previous.status === "closed" ? "reopened" : "moved";
   }
   if ("text" in previous) return "reworded";
-  if ("ownerName" in previous) return "assigned";
+  if ("ownerName" in previous) return "dueDate" in previous ? "assignedAndDated" : "assigned";
   if ("dueDate" in previous) return "dated";
   if (previous.isLopaReferral === false) return "referred";
   if ("isLopaReferral" in previous || "lopaReference" in previous) return "referralChanged";
