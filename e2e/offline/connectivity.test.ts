@@ -19,6 +19,10 @@ it.each([
   ["a proxy's 401", respondWith(401, "<h1>Sign in to the proxy</h1>")],
   ["a 401 in the API's format", respondWithError(401, "unauthenticated")],
   ["a proxy's 403", respondWith(403, "<h1>Blocked</h1>")],
+  [
+    "a portal's 503 with Retry-After",
+    respondWith(503, "<h1>Closed</h1>", { "retry-after": "3600" }),
+  ],
   ["a proxy's 502", respondWith(502, "<h1>Bad gateway</h1>")],
 ])("Scenario 5: %s signs nobody out and uses no retry", async (_name, interceptor) => {
   const { app, device, study, listParkedTexts } = await createDeviceFixture(server);
@@ -157,6 +161,22 @@ it.each([
   await waitUntil(() => app.getState().outbox.delayCauseByKind.photo === code);
 
   expect(app.listItems("pending")).toMatchObject([{ retryCount: 0 }]);
+});
+
+it("sends nothing more while the server's Retry-After lasts", async () => {
+  const { app, device, study } = await createDeviceFixture(server);
+  device.proxy.intercept(
+    restrictTo(MUTATIONS_URL, respondWithError(429, "rate_limited", { "retry-after": "600" }), 1),
+  );
+  await app.enqueue(study.id, createParkInput("First"));
+  await waitUntil(() => app.getState().outbox.delayCauseByKind.mutation);
+
+  await app.enqueue(study.id, createParkInput("Second"));
+  device.emitForeground();
+  await app.storeStudy(study.id);
+
+  expect(device.proxy.listRequests(MUTATIONS_URL)).toHaveLength(1);
+  expect(app.listItems("pending")).toHaveLength(2);
 });
 
 it("halves a batch that keeps getting 500, and rejects only the item that causes it", async () => {

@@ -14,7 +14,7 @@ import sharp from "sharp";
 
 const PHOTO_SIZE = { width: 32, height: 24 };
 
-const smallJpeg = sharp({ create: { ...PHOTO_SIZE, channels: 3, background: "grey" } })
+export const smallJpeg = sharp({ create: { ...PHOTO_SIZE, channels: 3, background: "grey" } })
   .jpeg()
   .toBuffer();
 

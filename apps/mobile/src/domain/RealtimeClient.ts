@@ -1,4 +1,4 @@
-export type RealtimeHandlers = {
+type RealtimeHandlers = {
   /** Events may have been missed before each call. */
   onConnect: () => void;
   /** `isRefused` means that the server ended the connection, usually over the token. */

@@ -11,7 +11,7 @@ import { getUserCachePrefix } from "../storageKeys";
 import { addAbortListeners, type UserContext } from "../syncContext";
 
 /** Changing it discards every stored cache, which the next sync rebuilds. */
-const CACHE_FORMAT_VERSION = "1";
+export const CACHE_FORMAT_VERSION = "1";
 
 /** Stores only the data: a failed refetch is not restored, and restored data is always stale. */
 function serializeClient(client: PersistedClient): string {

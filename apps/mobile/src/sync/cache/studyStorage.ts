@@ -4,7 +4,7 @@ import type { CachedStudy } from "../../domain/StudyView";
 import { getStudyCachePrefix, removeEntries } from "../storageKeys";
 import type { UserContext } from "../syncContext";
 import { extractChanges, mergeChanges, type StudyDelta } from "./mergeChanges";
-import { restoreQueries, saveQueries } from "./queryPersistence";
+import { CACHE_FORMAT_VERSION, restoreQueries, saveQueries } from "./queryPersistence";
 import { getCachedStudy, getStudyQueryKey, isStudyObserved } from "./studyQueries";
 
 // A stored study is a snapshot, the records changed since, and a manifest that is written last.
@@ -13,7 +13,7 @@ import { getCachedStudy, getStudyQueryKey, isStudyObserved } from "./studyQuerie
 /** The number of events after which the delta is folded into a new snapshot. */
 const MAX_DELTA_EVENT_COUNT = 200;
 
-type Manifest = { epoch: number; snapshotSequence: number; sequence: number };
+type Manifest = { buster: string; epoch: number; snapshotSequence: number; sequence: number };
 type StoredDelta = StudyDelta & Manifest;
 
 function getKeys(
@@ -24,12 +24,16 @@ function getKeys(
   return { snapshot: `${prefix}snapshot`, delta: `${prefix}delta`, manifest: `${prefix}manifest` };
 }
 
+/** Returns null unless storage holds a snapshot of the study in this release's format. */
 export async function readStudyManifest(
   context: UserContext,
   studyId: string,
 ): Promise<Manifest | null> {
-  const [text] = await context.storage.getItems([getKeys(context, studyId).manifest]);
-  return parseJsonObject<Manifest>(text);
+  const keys = getKeys(context, studyId);
+  const manifest = parseJsonObject<Manifest>((await context.storage.getItems([keys.manifest]))[0]);
+  // An eviction during a write can leave a manifest without its snapshot.
+  const hasSnapshot = (await context.storage.getKeys(keys.snapshot)).includes(keys.snapshot);
+  return hasSnapshot && manifest?.buster === CACHE_FORMAT_VERSION ? manifest : null;
 }
 
 /** Returns the study from memory, after loading it from storage if it is not there. */
@@ -50,7 +54,8 @@ export async function loadStudy(
     return undefined;
   }
   const continuesSnapshot =
-    delta?.epoch === snapshot.epoch &&
+    delta?.buster === CACHE_FORMAT_VERSION &&
+    delta.epoch === snapshot.epoch &&
     delta.snapshotSequence <= snapshot.sequence &&
     delta.sequence > snapshot.sequence;
   if (!continuesSnapshot) return snapshot;
@@ -66,7 +71,12 @@ async function writeStudy(context: UserContext, cachedStudy: CachedStudy): Promi
   const isSameHistory = stored?.epoch === epoch;
   if (context.signal.aborted || (isSameHistory && stored.sequence >= sequence)) return;
 
-  const manifest: Manifest = { epoch, snapshotSequence: sequence, sequence };
+  const manifest: Manifest = {
+    buster: CACHE_FORMAT_VERSION,
+    epoch,
+    snapshotSequence: sequence,
+    sequence,
+  };
   if (isSameHistory && sequence - stored.snapshotSequence <= MAX_DELTA_EVENT_COUNT) {
     manifest.snapshotSequence = stored.snapshotSequence;
     const changes = extractChanges(cachedStudy, stored.snapshotSequence);

@@ -1,5 +1,6 @@
 import type { ValidationIssue } from "@hazroom/domain/errors";
-import type { ApiError } from "../../api/ApiError";
+import { type ApiError, isConnectionError } from "../../api/ApiError";
+import type { SyncContext } from "../syncContext";
 
 /**
  * - `unreachable`: nothing can be sent, and the item is not at fault.
@@ -18,9 +19,15 @@ function wasDamagedInTransit({ code, details }: ApiError): boolean {
   return code === "checksum_mismatch" || issues.some(({ path }) => path === "");
 }
 
-export function classifyFailure(error: ApiError, isHealthy: boolean): FailureKind {
+export async function classifyFailure(
+  { connectionMonitor, store }: SyncContext,
+  error: ApiError,
+): Promise<FailureKind> {
   const { code, status } = error;
-  if (!isHealthy) return "unreachable";
+  // The user may pass a portal between its last answer and the health check.
+  const wasOffline = isConnectionError(error) && !store.getState().ui.isOnline;
+  const isHealthy = await connectionMonitor.checkHealth();
+  if (wasOffline || !isHealthy) return "unreachable";
   if (status === null) return "transient";
   if (AUTHENTICATION_STATUSES.includes(status)) return "unreachable";
   if (status === 429 || status === 503) return "throttled";

@@ -27,6 +27,7 @@ export function drainQueue(
   return lockManager.runExclusive(`drain/${userId}/${kind}`, async () => {
     const delayedStudyIds = new Set<string>();
     let hasProgressed = false;
+    let retryAfterMs: number | null = null;
     let error: ApiError | undefined;
     const publishDelayCause = (): void =>
       void store.dispatch(setDelayCause({ kind, code: error?.code ?? null }));
@@ -43,10 +44,13 @@ export function drainQueue(
         continue;
       }
       error = outcome.error;
-      if (outcome.studyId === undefined || error.retryAfterMs !== null) break;
+      // A portal's `Retry-After` says nothing about the next network.
+      if (outcome.studyId === undefined) break;
+      retryAfterMs = error.retryAfterMs;
+      if (retryAfterMs !== null) break;
       delayedStudyIds.add(outcome.studyId);
     }
     publishDelayCause();
-    return { isComplete: !error, hasProgressed, retryAfterMs: error?.retryAfterMs };
+    return { isComplete: !error, hasProgressed, retryAfterMs };
   });
 }

@@ -24,7 +24,7 @@ function createUpdate(result: MutationResult, sequence: number): DeliveryUpdate 
 }
 
 export function createMutationQueue(context: UserContext, outbox: OutboxRepository): Queue {
-  const { apiClient, connectionMonitor, token } = context;
+  const { apiClient, token } = context;
   const bisectionByStudyId = new Map<string, Bisection>();
 
   async function settleItems(updateById: Map<string, DeliveryUpdate>): Promise<SendOutcome> {
@@ -38,7 +38,7 @@ export function createMutationQueue(context: UserContext, outbox: OutboxReposito
     batch: MutationItem[],
     bisection: Bisection,
   ): Promise<SendOutcome> {
-    const failureKind = classifyFailure(error, await connectionMonitor.checkHealth());
+    const failureKind = await classifyFailure(context, error);
     if (failureKind === "unreachable") return { status: "delayed", error };
 
     if (failureKind === "server_error") {

@@ -60,7 +60,7 @@ function resetItem(item: OutboxItem, replacement: MutationInput | undefined): Ou
   const status = { state: "pending" } as const;
   return item.kind === "photo"
     ? { ...item, status, retryCount: 0 }
-    : { ...item, status, mutation: { ...item.mutation, ...replacement } as Mutation };
+    : { ...item, status, mutation: { ...item.mutation, ...replacement } };
 }
 
 export function createOutboxActions(

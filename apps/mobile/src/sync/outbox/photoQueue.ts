@@ -38,7 +38,7 @@ export function createPhotoQueue(
     interruptionCountAtStart: number,
   ): Promise<SendOutcome> {
     if (error.code === "unauthenticated") onUnauthenticated();
-    const failureKind = classifyFailure(error, await connectionMonitor.checkHealth());
+    const failureKind = await classifyFailure(context, error);
     if (failureKind === "refused") return failItem(id, error);
     if (failureKind === "throttled") return { status: "delayed", error, studyId };
 
