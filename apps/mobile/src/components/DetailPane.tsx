@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLayout } from "../theme/useLayout";
 import { ButtonRow } from "./ButtonRow";
 import { Card } from "./Card";
 import { Column } from "./Column";
 import { ScrollArea } from "./ScrollArea";
+import { useCanPinControls } from "./useCanPinControls";
 
 type DetailPaneProps = {
   children: ReactNode;
@@ -19,9 +20,6 @@ type DetailPaneProps = {
   scrollKey?: string;
 };
 
-/** Below this window height, divided by the font scale, pinned parts would crowd out the content. */
-const MIN_HEIGHT_FOR_PINNING = 560;
-
 export function DetailPane({
   children,
   header,
@@ -32,8 +30,8 @@ export function DetailPane({
 }: DetailPaneProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const { height, fontScale } = useWindowDimensions();
-  const isPinned = !isScrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
+
+  const isPinned = useCanPinControls() || !isScrollable;
   const padding = isCompact ? 15 : 20;
 
   const footer = Boolean(actions || actionsNote) && (

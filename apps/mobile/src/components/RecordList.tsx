@@ -12,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { Column } from "./Column";
 import { SectionLabel } from "./SectionLabel";
 import { useBottomInset } from "./useBottomInset";
+import { useCanPinControls } from "./useCanPinControls";
 
 export type RecordSection<Item> = {
   key: string;
@@ -73,6 +74,9 @@ export function RecordList<Item>({
 }: RecordListProps<Item>): ReactNode {
   const screenInset = useBottomInset();
   const bottomInset = isNested ? 0 : screenInset;
+  const isPinned = useCanPinControls() || isNested;
+  const hasPinnedAction = isPinned && Boolean(action);
+  const hasHeader = Boolean(header || (!isPinned && (toolbar || action)));
   const [isRefreshing, setIsRefreshing] = useState(false);
   const rows = useMemo(
     () => buildRows(sections ?? [{ key: "", items: items ?? [] }], columnCount),
@@ -89,7 +93,8 @@ export function RecordList<Item>({
           .slice(row.startIndex, row.startIndex + columnCount)
           .some((item) => getKey(item) === key),
     );
-    if (index >= 0 && listRef.current) revealRow(listRef.current, index, action ? 0 : bottomInset);
+    if (index >= 0 && listRef.current)
+      revealRow(listRef.current, index, hasPinnedAction ? 0 : bottomInset);
   });
   useEffect(() => {
     if (isLoaded && revealKey !== undefined) revealItem(revealKey);
@@ -130,7 +135,7 @@ export function RecordList<Item>({
 
   return (
     <View role="region" aria-label={label} style={styles.fill}>
-      {Boolean(toolbar) && (
+      {isPinned && Boolean(toolbar) && (
         <Column gap={8} style={styles.toolbar}>
           {toolbar}
         </Column>
@@ -145,11 +150,17 @@ export function RecordList<Item>({
         }
         getItemType={getRowType}
         ListHeaderComponent={
-          header ? <Column style={{ paddingBottom: gap }}>{header}</Column> : null
+          hasHeader ? (
+            <Column style={{ paddingBottom: gap }}>
+              {!isPinned && action}
+              {!isPinned && toolbar}
+              {header}
+            </Column>
+          ) : null
         }
         ListFooterComponent={footer ? <Column>{footer}</Column> : null}
         ListEmptyComponent={empty ? <View>{empty}</View> : null}
-        contentContainerStyle={{ paddingBottom: action ? 0 : bottomInset }}
+        contentContainerStyle={{ paddingBottom: hasPinnedAction ? 0 : bottomInset }}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
@@ -157,7 +168,7 @@ export function RecordList<Item>({
         refreshing={isRefreshing}
         onRefresh={onRefresh && (() => void refreshList())}
       />
-      {Boolean(action) && (
+      {hasPinnedAction && (
         <Column gap={8} style={[styles.action, { paddingBottom: bottomInset }]}>
           {action}
         </Column>

@@ -30,6 +30,7 @@ import { useAppSelector } from "../redux/hooks";
 import { HomeTabs } from "./HomeTabs";
 import { ScreenContainer } from "./ScreenContainer";
 import { StudyTabs } from "./StudyTabs";
+import { useSignInCount } from "./useSignInCount";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -45,6 +46,7 @@ type RootNavigatorProps = { signInAccessory?: ComponentType<SignInAccessoryProps
 /** The first screen of each stage is its initial one. */
 export function RootNavigator({ signInAccessory }: RootNavigatorProps): ReactNode {
   const stage = useAccountStage();
+  const signInCount = useSignInCount();
   const userId = useAppSelector((state) => state.auth.user?.id);
 
   return (
@@ -91,7 +93,12 @@ export function RootNavigator({ signInAccessory }: RootNavigatorProps): ReactNod
       {(stage === "workspace" || stage === "ready") && (
         <Stack.Screen name="Sync" component={SyncScreen} />
       )}
-      <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+      {/* The key closes this screen once its link has started a session. */}
+      <Stack.Screen
+        name="MagicLink"
+        component={MagicLinkScreen}
+        navigationKey={String(signInCount)}
+      />
       <Stack.Screen name="Verifier" component={VerifierScreen} />
     </Stack.Navigator>
   );

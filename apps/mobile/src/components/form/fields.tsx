@@ -1,7 +1,6 @@
 import { useField, useFormikContext, type FormikValues } from "formik";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import type { TextInput } from "react-native";
-import { Checkbox, type CheckboxProps } from "../Checkbox";
 import { ChipGroup } from "../ChipGroup";
 import { DateField, type DateFieldProps } from "../DateField";
 import { Field } from "../Field";
@@ -91,10 +90,6 @@ export function FormDateField({ name, ...props }: BoundProps<DateFieldProps>): R
 
 export function FormSwitch({ name, ...props }: BoundProps<SwitchProps>): ReactNode {
   return <Switch {...props} {...useFieldBinding<boolean>(name)} />;
-}
-
-export function FormCheckbox({ name, ...props }: BoundProps<CheckboxProps>): ReactNode {
-  return <Checkbox {...props} {...useFieldBinding<boolean>(name)} />;
 }
 
 export function FormRadioGroup<Value>({
