@@ -11,7 +11,7 @@ export const auditEvents = {
     session: {
       started: "started a session",
       closed: "closed a session and locked its register",
-      canceled: "cancelled a session",
+      canceled: "canceled a session",
     },
     attendance: { marked: "changed {{name}}’s register entry" },
     question: {
@@ -138,7 +138,7 @@ export const auditEvents = {
     isCaptureTimeKnown: "Capture time known",
     rejectReason: "Reason for rejecting",
     supersedeReason: "Reason for raising again",
-    cancelReason: "Reason for cancelling",
+    cancelReason: "Reason for canceling",
     withdrawReason: "Reason for withdrawing",
     redactReason: "Reason for redacting",
     signedSequence: "Events covered",
@@ -159,7 +159,7 @@ export const auditEvents = {
     archived: "Archived",
     open: "Open",
     closed: "Closed",
-    canceled: "Cancelled",
+    canceled: "Canceled",
     chair: "Chair",
     scribe: "Scribe",
     observer: "Observer",
