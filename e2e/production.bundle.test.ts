@@ -7,6 +7,9 @@ import { expect, it, onTestFinished } from "vitest";
 import { PROJECT_DIRECTORY } from "./support/webBuild";
 
 const BUILD_TIMEOUT_MS = 20 * 60_000;
+/** The Hermes compiler has no build for Linux on Arm. */
+const BYTECODE_OPTIONS =
+  process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
 
 const DEV_TEXTS = [
   TEST_PASSWORD,
@@ -25,7 +28,7 @@ function readBuild(directory: string) {
       .filter((file) => file.endsWith(extension))
       .map((file) => readFileSync(path.join(directory, file), "utf8"));
   return {
-    code: readFiles(".js").join("\n"),
+    code: [...readFiles(".js"), ...readFiles(".hbc")].join("\n"),
     sources: readFiles(".map").flatMap((map) => JSON.parse(map).sources),
   };
 }
@@ -61,7 +64,7 @@ it.each(["ios", "android", "web"])(
         "--output-dir",
         outputDirectory,
         "--source-maps",
-        "--no-bytecode",
+        ...BYTECODE_OPTIONS,
       ],
       {
         cwd: path.join(PROJECT_DIRECTORY, "apps/mobile"),
