@@ -166,15 +166,15 @@ test("an owner finds their work across studies, offline too, and may only move i
   ]);
   await signIn(page, owner);
 
-  await getButton(page, /questions: 1$/).click();
+  await getButton(page, "1 Parked questions").click();
   await expect(getRegion(page, "Open questions")).toContainText(
     /Amine regeneration unit · 1.*T-310/,
   );
   await getButton(page, "Back").click();
-  await getButton(page, /^Late.*: 1$/).click();
+  await getButton(page, "1 Late recommendations").click();
   await expect(getListRow(page, "Late recommendations", "R-")).toHaveText([/FV-112/]);
   await getButton(page, "Back").click();
-  await getButton(page, /: 2$/).click();
+  await getButton(page, "2 My recommendations").click();
   const ownedRows = getListRow(page, "My recommendations", "R-");
   await expect(ownedRows).toHaveCount(2);
   await ownedRows.filter({ hasText: TEXT }).click();
