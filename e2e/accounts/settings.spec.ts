@@ -127,13 +127,16 @@ test("the plan follows a subscription through its grace period and lapse", async
 
   await api.setSubscription(workspace.id, pastDue);
   await expectText(page, /Professional continues until/);
-  await clickButton(page, /^Report export/);
-  await page.getByRole("radio", { name: /^Condensate/ }).click();
-  await expect(page).toHaveURL(/\/reports$/);
-  await clickButton(page, "Back");
+  for (const buttonName of [/^Report export/, "Export a study"]) {
+    await clickButton(page, buttonName);
+    await page.getByRole("radio", { name: /^Condensate/ }).click();
+    await expect(page).toHaveURL(/\/reports$/);
+    await clickButton(page, "Back");
+  }
 
   await api.setSubscription(workspace.id, { ...pastDue, statusChangedAt: "2020-01-01T00:00:00Z" });
   await expect(page.getByLabel("1 of 1 study used")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Export a study" })).toHaveCount(0);
   await clickButton(page, "Invite");
   await expect(page.getByRole("dialog")).toContainText("The Professional subscription has lapsed");
   await clickButton(page, "See plan");

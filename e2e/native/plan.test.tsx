@@ -67,7 +67,7 @@ it.each([
   ["professional", "Active", "0 of 25 studies used"],
   ["team", "Team", "0 studies, no limit"],
   ["past_due", "Payment is overdue", "0 of 25 studies used"],
-  ["canceled", "The Professional subscription was cancelled", "0 of 1 study used"],
+  ["canceled", "The Professional subscription was canceled", "0 of 1 study used"],
 ] as const)("shows a %s subscription", async (scenario, expectedText, expectedUsage) => {
   await renderPlan(new FakeBillingService(scenario));
 

@@ -11,7 +11,7 @@ export const plan = {
     active: "Active",
     grace: "Overdue",
     unpaid: "Lapsed",
-    canceled: "Cancelled",
+    canceled: "Canceled",
     unconfirmed: "Not confirmed",
   },
   studies: "studies",
@@ -62,8 +62,9 @@ export const plan = {
     graceTitle: "Payment is overdue",
     graceMessage:
       "{{plan}} continues until {{date}}. After that, new studies, exports and invitations stop.",
+    graceExport: "Export a study",
     unpaidTitle: "The {{plan}} subscription has lapsed",
-    canceledTitle: "The {{plan}} subscription was cancelled",
+    canceledTitle: "The {{plan}} subscription was canceled",
     unconfirmedTitle: "The {{plan}} plan couldn’t be confirmed",
     lapsedMessage:
       "Basic limits apply to new studies, exports and invitations. You can keep working in every existing study.",
