@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { link, mkdir, writeFile } from "node:fs/promises";
 import sharp from "sharp";
 import { PHOTOS_URL, restrictTo, startFaultProxy } from "../offline/faultProxy";
+import { listStorageKeys } from "../offline/proxyFixture";
 import { expect, test } from "../support/fixtures";
 import {
   downloadPhoto,
@@ -136,6 +137,9 @@ test("an unsaved photo is offered again after a restart, with its caption", asyn
   await page.getByRole("textbox", { name: "Caption" }).fill("Half a capt");
   await page.keyboard.press("Escape");
   await expect(getButton(page, "Review")).toBeVisible();
+  await expect
+    .poll(() => listStorageKeys(page))
+    .toContainEqual(expect.stringContaining("photo.details"));
 
   await page.goto("/app/");
   await getButton(page, "Review").click();

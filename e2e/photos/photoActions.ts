@@ -22,7 +22,7 @@ export function getButton(parent: Page | Locator, name: string): Locator {
 /** Taps a button that opens the camera or the library, and answers with `files`. */
 export async function pickFiles(page: Page, buttonName: string, files: InputFile[] | string[]) {
   const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, buttonName).click();
+  await page.getByRole("button", { name: buttonName }).click();
   await (await fileChooser).setFiles(files);
 }
 

@@ -19,7 +19,7 @@ export function CaptureTile(): ReactNode {
 
   return (
     <Card padding={7} gap={8} style={styles.card}>
-      <ScalePressable aria-label={t("photos.takePhoto")} onPress={takePhoto} style={styles.camera}>
+      <ScalePressable onPress={takePhoto} style={styles.camera}>
         <View style={styles.icon}>
           <Icon name="Camera" size={30} color="onPrimary" isBold />
         </View>
