@@ -120,12 +120,24 @@ export function parseInput<Schema extends TSchema>(schema: Schema, value: unknow
   return normalizeValue(schema, value) as Static<Schema>;
 }
 
+/** A missing body counts as empty, and null as omitted in an optional field that cannot hold it. */
+function omitAbsentFields(schema: TSchema, body: unknown): unknown {
+  const fields = body ?? {};
+  if (!Type.IsObject(schema) || !isObject(fields)) return body;
+  for (const [key, property] of Object.entries(schema.properties)) {
+    const isOptionalNull = fields[key] === null && !schema.required?.includes(key);
+    if (isOptionalNull && !isValid(property, null)) delete fields[key];
+  }
+  return fields;
+}
+
 /** Coerces query strings and path parameters. A body is never coerced: `null` must not become 0. */
 export const compileRequestValidator: FastifySchemaCompiler<TSchema> =
   ({ schema, httpPart }) =>
   (value: unknown) => {
     try {
-      return { value: parseInput(schema, httpPart === "body" ? value : Convert(schema, value)) };
+      const input = httpPart === "body" ? omitAbsentFields(schema, value) : Convert(schema, value);
+      return { value: parseInput(schema, input) };
     } catch (error) {
       return { error: error as Error };
     }

@@ -16,9 +16,8 @@ export async function createRealtime(
   databaseUrl: string,
   logger: FastifyBaseLogger,
 ): Promise<Realtime> {
-  // Without HTTP long-polling, a load balancer needs no sticky sessions.
   const socketServer: SocketServer = new Server({
-    transports: ["websocket"],
+    cors: { origin: "*" },
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });

@@ -21,12 +21,13 @@ let otherServer: TestServer;
 beforeAll(async () => void (otherServer = await startDeploymentServer(server.deployment)));
 afterAll(() => otherServer.close());
 
-async function connectSocket(token: unknown) {
+async function connectSocket(token: unknown, options = {}) {
   const socket = io(otherServer.url, {
     transports: ["websocket"],
     auth: { token },
     forceNew: true,
     reconnection: false,
+    ...options,
   });
   onTestFinished(() => void socket.close());
   const events: Record<string, unknown>[] = [];
@@ -66,6 +67,18 @@ it("refuses a socket without a user's token", async () => {
   for (const token of [undefined, { length: 1 }, "unknown\0", apiKey.token]) {
     await expect(connectSocket(token)).rejects.toThrow("unauthenticated");
   }
+});
+
+it("serves a long-polling client whose token is in the Authorization header", async () => {
+  const { admin, workspaceId } = await createStudyFixture(server);
+  const { waitForStudyEvent } = await connectSocket(undefined, {
+    transports: ["polling"],
+    extraHeaders: { authorization: `Bearer ${admin.token}` },
+  });
+
+  const study = await createStudy(admin, workspaceId);
+
+  expect(await waitForStudyEvent(study.id)).toMatchObject({ sequence: 1 });
 });
 
 it("adds a workspace to an open socket when its user joins it", async () => {

@@ -1,4 +1,5 @@
 import type { Server, Socket } from "socket.io";
+import { getBearerToken } from "../../http/bearerToken";
 import type { SocketAuthorizer, StudyChangedEvent } from "./Realtime";
 
 type ClientEvents = Record<string, never>;
@@ -62,7 +63,7 @@ export function manageSocketSessions(
   }
 
   socketServer.use((socket, next) => {
-    const token: unknown = socket.handshake.auth.token;
+    const token: unknown = socket.handshake.auth.token ?? getBearerToken(socket.handshake.headers);
     if (typeof token !== "string") return next(new Error("unauthenticated"));
     const revalidationNumber = revalidationCount;
     authorize(token).then(

@@ -2,6 +2,7 @@ import { createNotFoundError, DomainError } from "@hazroom/domain/errors";
 import type { FastifyRequest } from "fastify";
 import type { ServerContext } from "../../context";
 import type { ApiServer } from "../../http/apiServer";
+import { getBearerToken } from "../../http/bearerToken";
 import { createRateLimiters } from "../../http/rateLimits";
 import { IdParams } from "../../http/schemas";
 import { parseInput } from "../../http/validation";
@@ -14,7 +15,7 @@ async function authenticateRequest(
   context: ServerContext,
   request: FastifyRequest,
 ): Promise<Principal> {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  const token = getBearerToken(request.headers);
   const principal = token && (await authenticateToken(context, token));
   if (!principal) {
     throw new DomainError("unauthenticated", "the bearer token is missing, expired or revoked");
