@@ -18,7 +18,7 @@ jest.mock("../../../hooks/useIsOnline", () => ({ useIsOnline: () => true }));
 jest.mock("../../../hooks/useRefreshStudy", () => ({ useRefreshStudy: () => jest.fn() }));
 
 const suggestion = { id: "suggestion", number: 1, state: "pending" } as Suggestion;
-const decider = { membership: { userId: "amara" } } as Decider;
+const decider = { membership: { userId: "amara" }, recordActivity() {} } as Decider;
 
 async function confirmDecision(decision: "accept" | "reject"): Promise<unknown[]> {
   jest.mocked(notificationAsync).mockClear();

@@ -5,7 +5,7 @@ import { identifyColumn, type Table } from "./table";
 /** Bounds the table's width when every item has keys of its own. */
 const MAX_KEYS = 50;
 
-export function isObject(value: unknown): value is Record<string, unknown> {
+function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
