@@ -4,6 +4,8 @@ import {
   Platform,
   StyleSheet,
   View,
+  type BlurEvent,
+  type FocusEvent,
   type TextInput as NativeTextInput,
   type TextInputProps,
 } from "react-native";
@@ -70,11 +72,11 @@ export function TextField({
             autoCorrect: false,
           })}
           {...inputProps}
-          onFocus={(event) => {
+          onFocus={(event: FocusEvent) => {
             setIsFocused(true);
             onFocus?.(event);
           }}
-          onBlur={(event) => {
+          onBlur={(event: BlurEvent) => {
             setIsFocused(false);
             onBlur?.(event);
           }}
