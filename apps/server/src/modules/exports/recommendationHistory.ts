@@ -6,7 +6,7 @@ import { listRecommendationUpdates } from "./repository";
 import { formatCount, formatOutcome, STATUS_LABELS } from "./wording";
 import { formatCalendarDate } from "./ZonedDates";
 
-export type HistoryEntry = { at: string; text: string };
+export type HistoryEntry = { sequence: number; at: string; text: string };
 
 const HISTORY_FIELDS: Record<string, (recommendation: Recommendation) => string | null> = {
   wording: ({ text }) => `“${text}”`,
@@ -48,6 +48,7 @@ export async function loadRecommendationHistories(
     const payload = JSON.parse(event.payload) as Payload;
     return {
       targetId: event.targetId,
+      sequence: event.sequence,
       at: payload.occurredAt ?? event.at,
       text: describeUpdate(payload),
     };

@@ -15,10 +15,10 @@ export async function getWorkspaceName(database: Database, workspaceId: string):
 export function listRecommendationUpdates(
   database: Database,
   studyId: string,
-): Promise<{ targetId: string; at: string; payload: string }[]> {
+): Promise<{ targetId: string; sequence: number; at: string; payload: string }[]> {
   return database
     .selectFrom("audit_events")
-    .select(["targetId", "at", "payload"])
+    .select(["targetId", "sequence", "at", "payload"])
     .where("logId", "=", studyId)
     .where("action", "=", "recommendation.updated")
     .orderBy("sequence")

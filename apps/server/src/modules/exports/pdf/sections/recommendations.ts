@@ -10,14 +10,15 @@ import { STYLES } from "../theme";
 
 function listHistory(data: ReportData, recommendation: Recommendation): CellText[] {
   const notes = (data.commentsByTarget.get(recommendation.id) ?? []).map((comment) => ({
+    sequence: comment.lastSequence,
     at: comment.createdAt,
     text: `${comment.createdByName} noted: ${comment.text}`,
   }));
   const entries = [
-    { at: recommendation.createdAt, text: describeOrigin(data, recommendation) },
+    { sequence: 0, at: recommendation.createdAt, text: describeOrigin(data, recommendation) },
     ...(data.historiesByRecommendation.get(recommendation.id) ?? []),
     ...notes,
-  ];
+  ].sort((first, second) => first.sequence - second.sequence);
   return entries.map(({ at, text }) => [`${data.dates.formatDateTime(at)} · ${text}`, STYLES.note]);
 }
 
