@@ -22,13 +22,11 @@ function createRecordItems(
   recordType: Parameters<typeof formatRecordLabel>[0],
   records: { id: string; number: number | null }[],
 ): ReadinessItem[] {
-  return records
-    .sort(compareRecordNumbers)
-    .map(({ id, number }) => ({
-      code,
-      targetId: id,
-      label: formatRecordLabel(recordType, number),
-    }));
+  return records.sort(compareRecordNumbers).map(({ id, number }) => ({
+    code,
+    targetId: id,
+    label: formatRecordLabel(recordType, number),
+  }));
 }
 
 function listStudyItems({ study, sessions }: ReadinessRecords): ReadinessItem[] {

@@ -41,7 +41,7 @@ export function createRecommendation(fields: RecommendationFields): Recommendati
 }
 
 /** True when an existing due date moves later or is cleared. */
-export function isDueDateExtended(previousDate: string | null, nextDate: string | null): boolean {
+function isDueDateExtended(previousDate: string | null, nextDate: string | null): boolean {
   return previousDate !== null && (nextDate === null || nextDate > previousDate);
 }
 
