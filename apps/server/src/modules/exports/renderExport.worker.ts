@@ -8,7 +8,7 @@ import { createFileStorage } from "../../infrastructure/storage/createFileStorag
 import { renderExport } from "./renderExport";
 import type { RenderTask } from "./renderProcess";
 
-setPriority(constants.priority.PRIORITY_LOW);
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 const [{ settings, request, outputPath }] = (await once(process, "message")) as [RenderTask];
 
 // The channel closes early only if the server was killed, which leaves the cleanup to this process.
