@@ -33,7 +33,11 @@ export function createTestApp(engine: SyncEngine, killSignal: AbortSignal) {
 
   /** Taps "Sync now" between checks, so that a test does not sit out a backoff. */
   async function syncUntil<Value>(getValue: () => Value | Promise<Value>) {
-    const timer = setInterval(() => session.getScope().synchronize(), 300);
+    // Each tap refetches every query, so on a slow machine unconditional taps would pile up.
+    const timer = setInterval(
+      () => queryClient.isFetching() || session.getScope().synchronize(),
+      300,
+    );
     return waitUntil(getValue).finally(() => clearInterval(timer));
   }
 
