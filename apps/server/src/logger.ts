@@ -52,5 +52,6 @@ export function createLogger(level: Settings["logLevel"], destination?: Destinat
     timestamp: pino.stdTimeFunctions.isoTime,
     serializers: { err: serializeError, error: serializeError },
   };
-  return pino(options, destination);
+  // Asynchronous output combines the lines of concurrent requests, and is flushed on exit.
+  return pino(options, destination ?? pino.destination({ sync: false }));
 }

@@ -20,7 +20,10 @@ const SESSION_SETTINGS = [
   // A plan that is cached while its table is small must still use the index once it has grown.
   "random_page_cost=1.1",
   "jit=off",
+  "TimeZone=UTC",
 ];
+
+const UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d) ([\d:]{8})(?:\.(\d{1,3})\d*)?\+00$/;
 
 // pg takes its default role from $USER, which services and containers often lack. libpq asks the
 // operating system.
@@ -33,7 +36,13 @@ function createTypeParsers(): pg.CustomTypesConfig {
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(DATE, (text) => text);
   parsers.setTypeParser(INT8, Number);
-  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => {
+    // Rearranging a UTC time is several times faster than going through `Date`.
+    const [, date, time, fraction = ""] = UTC_TIMESTAMP.exec(text) ?? [];
+    return date
+      ? `${date}T${time}.${fraction.padEnd(3, "0")}Z`
+      : parseTimestamp(text).toISOString();
+  });
   return parsers;
 }
 

@@ -33,7 +33,7 @@ export async function fetchOperations(
   );
 }
 
-export function convertToText(value: unknown): string {
+function convertToText(value: unknown): string {
   return typeof value === "string" ? value : JSON.stringify(value);
 }
 

@@ -1,24 +1,25 @@
 import type { MembershipRole } from "@hazroom/domain/schemas/workspace";
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
+import { batchReads } from "../../database/batchedRead";
 import type { Database, Transaction } from "../../database/connection";
 
-function selectWorkspaceRecord(table: string): (id: string) => RawBuilder<unknown> {
-  return (id) => sql`SELECT "workspaceId", NULL::uuid FROM ${sql.table(table)} WHERE id = ${id}`;
+function selectWorkspaceRecord(table: string): string {
+  return `SELECT "workspaceId", NULL::uuid FROM ${table} WHERE id = request.record_id`;
 }
 
-function selectStudyRecord(table: string): (id: string) => RawBuilder<unknown> {
-  return (id) => sql`
+function selectStudyRecord(table: string): string {
+  return `
     SELECT "workspaceId", id FROM studies
-    WHERE id = (SELECT "studyId" FROM ${sql.table(table)} WHERE id = ${id})`;
+    WHERE id = (SELECT "studyId" FROM ${table} WHERE id = request.record_id)`;
 }
 
-/** Each query returns the workspace id and the study id of the record with a given id. */
+/** Each query returns the workspace id and the study id of the record `request.record_id`. */
 const OWNER_QUERIES = {
-  workspace: (id: string) => sql`SELECT ${id}::uuid, NULL::uuid`,
+  workspace: "SELECT request.record_id, NULL::uuid",
   membership: selectWorkspaceRecord("memberships"),
   invitation: selectWorkspaceRecord("invitations"),
   api_key: selectWorkspaceRecord("api_keys"),
-  study: (id: string) => sql`SELECT "workspaceId", id FROM studies WHERE id = ${id}`,
+  study: `SELECT "workspaceId", id FROM studies WHERE id = request.record_id`,
   suggestion: selectStudyRecord("suggestions"),
   drawing: selectStudyRecord("drawings"),
   photo: selectStudyRecord("photos"),
@@ -32,6 +33,40 @@ type RecordAccess = { workspaceId: string; studyId: string | null } & (
   { membershipId: string; role: MembershipRole; isEngineer: boolean } | { membershipId: null }
 );
 
+type AccessRequest = { recordId: string; userId: string | null };
+
+async function readRecordAccess(
+  database: Database,
+  ownerQuery: string,
+  requests: readonly AccessRequest[],
+): Promise<(RecordAccess | null)[]> {
+  // LIMIT keeps each lateral query an index lookup, whatever batch size the planner assumes.
+  const { rows } = await sql<RecordAccess | { workspaceId: null }>`
+    SELECT owner.*, membership.*
+    FROM unnest(
+      ${requests.map(({ recordId }) => recordId)}::uuid[],
+      ${requests.map(({ userId }) => userId)}::uuid[]
+    ) WITH ORDINALITY AS request (record_id, user_id)
+    LEFT JOIN LATERAL (${sql.raw(ownerQuery)} LIMIT 1) AS owner ("workspaceId", "studyId") ON true
+    LEFT JOIN LATERAL (
+      SELECT id AS "membershipId", role, "isEngineer" FROM memberships
+      WHERE "workspaceId" = owner."workspaceId" AND "userId" = request.user_id AND active
+      LIMIT 1
+    ) AS membership ON true
+    ORDER BY request.ordinality
+  `.execute(database);
+  return rows.map((row) => (row.workspaceId === null ? null : row));
+}
+
+const readAccessByScope = Object.fromEntries(
+  Object.entries(OWNER_QUERIES).map(([scope, ownerQuery]) => [
+    scope,
+    batchReads((database, requests: readonly AccessRequest[]) =>
+      readRecordAccess(database, ownerQuery, requests),
+    ),
+  ]),
+);
+
 /** Finds the workspace and study that own a record, and `userId`'s active membership there. */
 export async function findRecordAccess(
   database: Database,
@@ -39,13 +74,7 @@ export async function findRecordAccess(
   recordId: string,
   userId: string | null,
 ): Promise<RecordAccess | null> {
-  const { rows } = await sql<RecordAccess>`
-    SELECT owner.*, memberships.id AS "membershipId", role, "isEngineer"
-    FROM (${OWNER_QUERIES[scope](recordId)}) AS owner ("workspaceId", "studyId")
-    LEFT JOIN memberships
-      ON memberships."workspaceId" = owner."workspaceId" AND "userId" = ${userId} AND active
-  `.execute(database);
-  return rows[0] ?? null;
+  return (await readAccessByScope[scope]?.(database, { recordId, userId })) ?? null;
 }
 
 export async function listActiveWorkspaceIds(

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import type { SignInMethod } from "../../database/accountTables";
+import { batchReads } from "../../database/batchedRead";
 import type { Database } from "../../database/connection";
 import { generateSecret, hashSecret, USER_TOKEN_PREFIX } from "./secrets";
 
@@ -29,18 +31,23 @@ export async function insertToken(
   return token;
 }
 
-export function findTokenHolder(
+const readTokenHolder = batchReads(async (database, tokenHashes: readonly string[]) => {
+  const { rows } = await sql<TokenHolder & { tokenHash: string }>`
+    SELECT auth_tokens.id AS "tokenId", "tokenHash", "lastUsedAt", "userId", "displayName"
+    FROM auth_tokens JOIN users ON users.id = "userId"
+    WHERE "tokenHash" = ANY(${tokenHashes})
+  `.execute(database);
+  const holderByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => holderByHash.get(tokenHash));
+});
+
+export async function findTokenHolder(
   database: Database,
   token: string,
   now: Date,
 ): Promise<TokenHolder | undefined> {
-  return database
-    .selectFrom("auth_tokens")
-    .innerJoin("users", "users.id", "auth_tokens.userId")
-    .select(["auth_tokens.id as tokenId", "lastUsedAt", "userId", "displayName"])
-    .where("tokenHash", "=", hashSecret(token))
-    .where("lastUsedAt", ">", getExpiryThreshold(now))
-    .executeTakeFirst();
+  const holder = await readTokenHolder(database, hashSecret(token));
+  return holder && holder.lastUsedAt > getExpiryThreshold(now) ? holder : undefined;
 }
 
 export async function isCodeTokenIssuedAfter(

@@ -19,6 +19,8 @@ export function registerChangesRoutes(server: ApiServer, context: ServerContext)
     "/studies/:id/changes",
     {
       config: { access: { scope: "study" } },
+      // A row has exactly its record's fields, and for a large page the native serialiser is faster.
+      serializerCompiler: () => (changes) => JSON.stringify(changes),
       schema: {
         summary: "Read the records that changed after a sequence",
         tags: ["Studies"],

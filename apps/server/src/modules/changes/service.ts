@@ -6,6 +6,7 @@ import {
 import type { StudyChanges } from "@hazroom/domain/schemas/changes";
 import { sql } from "kysely";
 import type { ServerContext } from "../../context";
+import { shareReads } from "../../database/batchedRead";
 import { readSnapshot, type Transaction } from "../../database/connection";
 import { listRecords, loadCollections } from "../records/repository";
 import { getConsistencyProof, getLogHead } from "../write-path/logRepository";
@@ -46,11 +47,15 @@ async function readChanges(
   };
 }
 
+const readSharedChanges = shareReads((database, [studyId, query]: [string, ChangesQuery]) =>
+  readSnapshot(database, (transaction) => readChanges(transaction, studyId, query)),
+);
+
 /** Returns one page of a study's changed records, with the checkpoint of the same snapshot. */
 export function getChanges(
   context: ServerContext,
   studyId: string,
   query: ChangesQuery,
 ): Promise<StudyChanges> {
-  return readSnapshot(context.database, (transaction) => readChanges(transaction, studyId, query));
+  return readSharedChanges(context.database, [studyId, query]);
 }

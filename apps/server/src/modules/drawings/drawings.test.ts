@@ -1,6 +1,5 @@
 import { hash, randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
-import { getBody } from "../../../test/apiClient";
 import { addMember, createApiKey, createStudyFixture, listEvents } from "../../../test/fixtures";
 import { createImage, createPdf, postDrawing } from "../../../test/suggestions/reviewFixtures";
 import { useTestServer } from "../../../test/testServer";

@@ -46,7 +46,7 @@ export type MutationResult = Outcome & { id: string | null };
 function parseMutation(item: unknown): Mutation | Rejection {
   try {
     const { type } = parseInput(TypedMutation, item);
-    return parseInput(MUTATION_SCHEMA_BY_TYPE[type], item) as Mutation;
+    return parseInput(MUTATION_SCHEMA_BY_TYPE[type], item);
   } catch (error) {
     if (error instanceof DomainError) return { status: "rejected", error: error.toBody() };
     throw error;

@@ -3,6 +3,7 @@ import { createIdConflictError, DomainError } from "@hazroom/domain/errors";
 import { canCreateStudy } from "@hazroom/domain/plans";
 import type { CreateStudyRequest, Study, StudySummary } from "@hazroom/domain/schemas/study";
 import type { ServerContext } from "../../context";
+import { shareReads } from "../../database/batchedRead";
 import type { Transaction } from "../../database/connection";
 import type { MemberActor } from "../access/actor";
 import { assertStudyPermission } from "../access/studyPermissions";
@@ -14,8 +15,10 @@ import { createStudyLog, writeStudy } from "../write-path/writeStudy";
 import { openWorkspaceLog } from "../write-path/writeWorkspace";
 import { listStudySummaries } from "./repository";
 
+const readSharedSummaries = shareReads(listStudySummaries);
+
 export function listStudies(context: ServerContext, workspaceId: string): Promise<StudySummary[]> {
-  return listStudySummaries(context.database, workspaceId);
+  return readSharedSummaries(context.database, workspaceId);
 }
 
 /** Returns the study that an earlier request of `member` created with `id`, or null if it is unused. */

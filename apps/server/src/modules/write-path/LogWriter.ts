@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { encodeEvent, getPreviousValues } from "@hazroom/audit-log/event";
 import { appendLeaf, joinHashes, type Frontier } from "@hazroom/audit-log/merkle";
-import { createIdConflictError, DomainError } from "@hazroom/domain/errors";
+import { createIdConflictError } from "@hazroom/domain/errors";
 import type {
   AuditAction,
   RecordByType,
@@ -172,6 +172,8 @@ export abstract class LogWriter<Types extends RecordType> {
       actorId: this.actor.id,
       targetId: event.record.id as string,
       at: this.at,
+      workspaceId,
+      studyId,
     };
     const payload = {
       salt: generateSalt(),
@@ -183,12 +185,17 @@ export abstract class LogWriter<Types extends RecordType> {
       reason: event.reason,
       occurredAt: event.occurredAt ?? null,
     };
-    const encoded = encodeEvent({ ...fields, workspaceId, studyId }, payload, nodeCrypto);
+    const encoded = encodeEvent(fields, payload, nodeCrypto);
     const { frontier, subtreeHashes } = appendLeaf(this.frontier, encoded.leafHash, nodeCrypto);
     this.frontier = frontier;
     return {
-      ...fields,
+      id: fields.id,
       logId,
+      sequence: fields.sequence,
+      action: fields.action,
+      actorId: fields.actorId,
+      targetId: fields.targetId,
+      at: fields.at,
       envelope: encoded.envelopeText,
       payload: encoded.payloadText,
       subtreeHashes: joinHashes(subtreeHashes),
