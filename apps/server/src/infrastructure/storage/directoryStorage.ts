@@ -3,6 +3,9 @@ import { copyFile, mkdir, open, readdir, rename, rm, writeFile } from "node:fs/p
 import path from "node:path";
 import type { FileStorage } from "./FileStorage";
 
+/** Each read is a round trip to the thread pool, and the default of 64 kB makes many of a photo. */
+const MAX_READ_BYTES = 512 * 1_024;
+
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   if (error.code !== "ENOENT") throw error;
   return null;
@@ -63,7 +66,8 @@ export function createDirectoryStorage(directory: string): FileStorage {
       if (handle === null) return null;
       try {
         const { size } = await handle.stat();
-        return { stream: handle.createReadStream(), byteCount: size };
+        const highWaterMark = Math.min(size + 1, MAX_READ_BYTES);
+        return { stream: handle.createReadStream({ highWaterMark }), byteCount: size };
       } catch (error) {
         await handle.close();
         throw error;
