@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DataProvider } from "./components/DataProvider";
 import { ErrorBoundary } from "./components/ErrorBoundary";
+import { KeyboardProvider } from "./components/keyboardViews";
+import { IS_WEB } from "./components/platform";
 import type { AppDependencies } from "./domain/AppDependencies";
 import { i18n } from "./i18n/i18n";
 import { useAppSelector } from "./redux/hooks";
@@ -16,9 +17,12 @@ type AppProvidersProps = {
   children: ReactNode;
 };
 
+/** Only iOS and Android need the root view, which in a browser would load Reanimated at start. */
+const GestureRoot = IS_WEB ? Fragment : GestureHandlerRootView;
+
 export function AppProviders({ dependencies, onError, children }: AppProvidersProps): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
@@ -30,7 +34,7 @@ export function AppProviders({ dependencies, onError, children }: AppProvidersPr
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, Platform, Pressable, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles } from "../theme/createStyles";
 import { RADIUS } from "../theme/metrics";
@@ -13,6 +12,7 @@ import { DialogScrollView } from "./DialogScrollView";
 import { EmptyState } from "./EmptyState";
 import { IconButton } from "./IconButton";
 import type { IconName } from "./icons";
+import { KeyboardAvoidingView } from "./keyboardViews";
 import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 import { useSurfaceStyles } from "./surfaceStyles";

@@ -1,10 +1,9 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { startTransition, useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
 import type { ColorName } from "../theme/colors";
 import { useTheme } from "../theme/useTheme";
-import { useAnimatedTransition } from "./animation";
+import { useAnimatedTransition, useReducedMotion } from "./animation";
 import { Text } from "./Text";
 
 type ProgressRingProps = {
@@ -94,7 +93,10 @@ function ProgressArc({ progress, radius, color }: ProgressArcProps): ReactNode {
   const [animatedProgress, setAnimatedProgress] = useState(0);
 
   useEffect(() => {
-    const listenerId = transition.addListener(({ value }) => setAnimatedProgress(value));
+    // An urgent update on every frame would keep restarting the render of a search result.
+    const listenerId = transition.addListener(({ value }) =>
+      startTransition(() => setAnimatedProgress(value)),
+    );
     return () => transition.removeListener(listenerId);
   }, [transition]);
 

@@ -2,12 +2,13 @@ import { useState, type ReactNode } from "react";
 import {
   Animated,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
-import { HAS_NATIVE_DRIVER } from "./animation";
+import { useReducedMotion } from "./animation";
+import { IS_WEB } from "./platform";
 
 type ScalePressableProps = Omit<PressableProps, "style" | "children"> & {
   children?: ReactNode;
@@ -16,10 +17,32 @@ type ScalePressableProps = Omit<PressableProps, "style" | "children"> & {
 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESSED_SCALE = 0.97;
+const PRESSED_OPACITY = 0.7;
 
 /** Shrinks while pressed. Under reduced motion it dims instead. */
-export function ScalePressable({
-  pressedScale = 0.97,
+export const ScalePressable = IS_WEB ? TransitionPressable : SpringPressable;
+
+/** Uses a CSS transition, because `Animated` would render once per frame and inline every style. */
+function TransitionPressable({
+  pressedScale = PRESSED_SCALE,
+  style,
+  ...pressableProps
+}: ScalePressableProps): ReactNode {
+  const pressedStyle = useReducedMotion()
+    ? { opacity: PRESSED_OPACITY }
+    : { transform: [{ scale: pressedScale }] };
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [styles.transition, pressed && pressedStyle, style]}
+    />
+  );
+}
+
+function SpringPressable({
+  pressedScale = PRESSED_SCALE,
   style,
   onPressIn,
   onPressOut,
@@ -30,14 +53,14 @@ export function ScalePressable({
 
   function showPressState(isPressed: boolean): void {
     if (isMotionReduced) {
-      feedback.setValue(isPressed ? 0.7 : 1);
+      feedback.setValue(isPressed ? PRESSED_OPACITY : 1);
       return;
     }
     Animated.spring(feedback, {
       toValue: isPressed ? pressedScale : 1,
       speed: 50,
       bounciness: 0,
-      useNativeDriver: HAS_NATIVE_DRIVER,
+      useNativeDriver: true,
     }).start();
   }
 
@@ -60,3 +83,10 @@ export function ScalePressable({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  transition: {
+    opacity: 1,
+    ...(IS_WEB && { transitionProperty: "transform", transitionDuration: "100ms" }),
+  },
+});

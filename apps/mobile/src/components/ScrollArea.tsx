@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { PANE_GAP } from "../theme/metrics";
+import { KeyboardAwareScrollView } from "./keyboardViews";
 import { useBottomInset } from "./useBottomInset";
 import { useOverflowEdge } from "./useOverflowEdge";
 

@@ -1,8 +1,16 @@
 import { useEffect, useRef, useState } from "react";
-import { Animated, Easing, Platform } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { Animated, Easing } from "react-native";
+import { useReducedMotion as useNativeReducedMotion } from "react-native-reanimated";
+import { IS_WEB } from "./platform";
 
-export const HAS_NATIVE_DRIVER = Platform.OS !== "web";
+export const HAS_NATIVE_DRIVER = !IS_WEB;
+
+const reducedMotionQuery = IS_WEB ? window.matchMedia("(prefers-reduced-motion: reduce)") : null;
+
+/** A browser reads the setting itself, so that it loads Reanimated only for a zoomable image. */
+export const useReducedMotion = reducedMotionQuery
+  ? (): boolean => reducedMotionQuery.matches
+  : useNativeReducedMotion;
 
 type TransitionOptions = {
   durationMs: number;

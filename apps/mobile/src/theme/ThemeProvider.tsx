@@ -2,13 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from "react-native-paper";
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from "react-native-paper";
 import { FONT_WEIGHTS } from "./typography";
 import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme } from "./useTheme";
 
@@ -38,11 +32,12 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   );
 }
 
+/** Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing it bundles every component. */
 function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
-    colors: { ...baseTheme.colors, ...colors },
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, ...colors },
     // Each Inter weight is its own family; another `fontWeight` would be synthesised on top.
     fonts: configureFonts({
       config: { ...FONT_WEIGHTS.medium, fontWeight: "normal", letterSpacing: 0 },
