@@ -1,5 +1,7 @@
 import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { generateSW } from "workbox-build";
 
 // Usage: tsx buildWeb.mts [outputDirectory] [expo export options]
@@ -33,3 +35,13 @@ const { warnings } = await generateSW({
   skipWaiting: true,
 });
 if (warnings.length > 0) throw new Error(`Workbox reported warnings: ${warnings.join("; ")}`);
+
+// The server sends a file's compressed copy where there is one. Brotli needs HTTPS, hence gzip too.
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+for (const file of readdirSync(outputDirectory, { recursive: true, encoding: "utf8" })) {
+  if (!/\.(js|ttf)$/.test(file)) continue;
+  const filePath = path.join(outputDirectory, file);
+  const content = readFileSync(filePath);
+  writeFileSync(`${filePath}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
+  writeFileSync(`${filePath}.gz`, gzipSync(content));
+}
