@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Avatar as PaperAvatar } from "react-native-paper";
 import { FONT_WEIGHTS } from "../theme/typography";
@@ -7,7 +7,11 @@ import { getToneColors, type Tone } from "./tones";
 
 type AvatarProps = { name: string; tone?: Tone; size?: number };
 
-export function Avatar({ name, tone = "brand", size = 40 }: AvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({
+  name,
+  tone = "brand",
+  size = 40,
+}: AvatarProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = getToneColors(tone);
   return (
@@ -22,7 +26,7 @@ export function Avatar({ name, tone = "brand", size = 40 }: AvatarProps): ReactN
       />
     </View>
   );
-}
+});
 
 export function getInitials(name: string): string {
   const [first = "", ...others] = name

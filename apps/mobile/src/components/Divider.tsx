@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Divider as PaperDivider } from "react-native-paper";
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   return <PaperDivider bold />;
-}
+});

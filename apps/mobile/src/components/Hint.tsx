@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
-export function Hint({
+export const Hint = memo(function Hint({
   message,
   icon = "InfoCircle",
 }: {
@@ -18,6 +18,6 @@ export function Hint({
       <Text variant="label">{message}</Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ hint: { flexShrink: 1 } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTheme } from "../theme/useTheme";
 import { Column } from "./Column";
 import { Icon } from "./Icon";
@@ -7,7 +7,7 @@ import { getToneColors, type Tone } from "./tones";
 
 type IconContainerProps = { icon: IconName; tone?: Tone; size?: number; isSolid?: boolean };
 
-export function IconContainer({
+export const IconContainer = memo(function IconContainer({
   icon,
   tone = "brand",
   size = 40,
@@ -34,4 +34,4 @@ export function IconContainer({
       />
     </Column>
   );
-}
+});

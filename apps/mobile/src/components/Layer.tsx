@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
   hidden: {
     opacity: 0,
     pointerEvents: "none",
-    ...(Platform.OS === "web" && { visibility: "hidden" }),
+    // `contentVisibility` keeps the content's computed styles and layout for when it is shown again.
+    ...(Platform.OS === "web" && { visibility: "hidden", contentVisibility: "hidden" }),
   },
 });

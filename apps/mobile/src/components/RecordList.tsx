@@ -53,6 +53,8 @@ type ListRow<Item> =
 
 // FlashList would otherwise hold the first row in place, which hides a record added above it.
 const CONTENT_POSITION = { disabled: true };
+/** FlashList's default on iOS and Android. In a browser it would render twice as far ahead. */
+const DRAW_DISTANCE = 250;
 
 export function RecordList<Item>({
   label,
@@ -110,6 +112,9 @@ export function RecordList<Item>({
         );
       }
       if (row.type === "footer") return <View style={{ paddingBottom: gap }}>{row.footer}</View>;
+      if (columnCount === 1) {
+        return <View style={{ paddingBottom: gap }}>{renderItem(row.items[row.startIndex]!)}</View>;
+      }
       return (
         <View style={[styles.row, { gap, paddingBottom: gap }]}>
           {Array.from({ length: columnCount }, (_, columnIndex) => {
@@ -149,6 +154,7 @@ export function RecordList<Item>({
           row.type === "items" ? getKey(row.items[row.startIndex]!) : `${row.type}:${row.key}`
         }
         getItemType={getRowType}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
           hasHeader ? (
             <Column style={{ paddingBottom: gap }}>

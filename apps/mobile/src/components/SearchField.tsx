@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, TextInput, View, type StyleProp, type ViewStyle } from "react-native";
 import { createStyles } from "../theme/createStyles";
@@ -20,7 +20,7 @@ type SearchFieldProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function SearchField({
+export const SearchField = memo(function SearchField({
   label,
   value,
   onChangeText,
@@ -64,7 +64,7 @@ export function SearchField({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {

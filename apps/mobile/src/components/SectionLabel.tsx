@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
-export function SectionLabel({
+export const SectionLabel = memo(function SectionLabel({
   label,
   trailing,
 }: {
@@ -23,4 +23,4 @@ export function SectionLabel({
       )}
     </Row>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../theme/useTheme";
 import { Icon } from "./Icon";
@@ -8,7 +8,7 @@ import { getToneColors, type Tone } from "./tones";
 
 type StatusBadgeProps = { label: string; tone?: Tone; icon?: IconName; isSolid?: boolean };
 
-export function StatusBadge({
+export const StatusBadge = memo(function StatusBadge({
   label,
   tone = "neutral",
   icon,
@@ -26,7 +26,7 @@ export function StatusBadge({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the badge at its own width in a column, without overriding a row's alignment.

@@ -1,5 +1,5 @@
 import { BlurView } from "expo-blur";
-import type { ReactNode, RefObject } from "react";
+import { memo, type ReactNode, type RefObject } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnimatedTransition } from "../components/animation";
@@ -24,7 +24,7 @@ export type TabItem<Name extends string> = {
 export type FloatingTabBarProps<Name extends string> = {
   tabs: readonly TabItem<Name>[];
   activeName: Name;
-  onSelect: (name: Name) => void;
+  onSelect: (name: Name, isActive: boolean) => void;
   /** A floating button beside the bar. */
   action?: ReactNode;
 };
@@ -58,11 +58,11 @@ export function FloatingTabBar<Name extends string>({
         </View>
         <View role="tablist" style={styles.tabs}>
           {tabs.map((tab) => (
-            <TabButton
+            <MemoizedTabButton
               key={tab.name}
-              tab={tab}
+              {...tab}
               isActive={tab.name === activeName}
-              onPress={() => onSelect(tab.name)}
+              onSelect={onSelect}
             />
           ))}
         </View>
@@ -72,14 +72,25 @@ export function FloatingTabBar<Name extends string>({
   );
 }
 
-type TabButtonProps = { tab: TabItem<string>; isActive: boolean; onPress: () => void };
+type TabButtonProps<Name extends string> = TabItem<Name> &
+  Pick<FloatingTabBarProps<Name>, "onSelect"> & { isActive: boolean };
 
-function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
+// `memo` drops the type parameter.
+const MemoizedTabButton = memo(TabButton) as typeof TabButton;
+
+function TabButton<Name extends string>({
+  name,
+  label,
+  shortLabel = label,
+  icon,
+  count = 0,
+  isActive,
+  onSelect,
+}: TabButtonProps<Name>): ReactNode {
   const styles = useStyles();
   const { sizeClass, isExpanded, width } = useLayout();
   const indicatorOpacity = useAnimatedTransition(isActive ? 1 : 0, { durationMs: 180 });
   const color = isActive ? "onNavigation" : "onNavigationVariant";
-  const { label, shortLabel = label, icon, count = 0 } = tab;
   const visibleLabel = width < MIN_WIDTH_FOR_FULL_LABELS ? shortLabel : label;
   const countText = count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
   const nameParts = [label, visibleLabel !== label && visibleLabel, count > 0 && countText];
@@ -94,7 +105,7 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
       aria-selected={isActive}
       onPress={() => {
         playSelectionHaptic();
-        onPress();
+        onSelect(name, isActive);
       }}
       style={[styles.tab, styles[`${sizeClass}Tab`]]}
     >

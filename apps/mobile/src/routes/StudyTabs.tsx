@@ -1,5 +1,15 @@
 import { createBottomTabNavigator, type BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { useCallback, useMemo, type ComponentType, type ReactNode } from "react";
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  type ComponentProps,
+  type ComponentType,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import type {
   ScreenProps,
@@ -34,68 +44,84 @@ const TAB_SCREENS: [StudyTabName, ComponentType<StudyTabProps>][] = [
   ["Photos", PhotosScreen],
 ];
 
+/** Carries the study past the navigator, so that a write does not render the navigator's scenes. */
+const SnapshotContext = createContext<StudyView | null>(null);
+
+function useSnapshot(): StudyView {
+  const snapshot = use(SnapshotContext);
+  if (!snapshot) throw new Error("useSnapshot requires a StudyTabs ancestor");
+  return snapshot;
+}
+
 export function StudyTabs({ route }: ScreenProps<"Study">): ReactNode {
   const { studyId } = route.params;
   return (
     <StudyLoader key={studyId} studyId={studyId}>
       {(snapshot) => (
         <PhotoCaptureProvider studyId={studyId}>
-          <StudyTabNavigator snapshot={snapshot} />
+          <SnapshotContext value={snapshot}>
+            <StudyTabNavigator />
+          </SnapshotContext>
         </PhotoCaptureProvider>
       )}
     </StudyLoader>
   );
 }
 
-function StudyTabNavigator({ snapshot }: { snapshot: StudyView }): ReactNode {
-  const { isCompact } = useLayout();
-  const tabs = useTabItems(snapshot);
-  const studyId = snapshot.study.id;
-
+const StudyTabNavigator = memo(function StudyTabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       {...TAB_NAVIGATOR_PROPS}
       backBehavior="none"
-      layout={({ state, navigation, children }) => {
-        const activeName = state.routes[state.index]?.name ?? "Sessions";
-        return (
-          <TabLayout
-            tabs={tabs}
-            activeName={activeName}
-            // Another tab keeps its selection; the active tab returns to its list.
-            onSelect={(name) => navigation.navigate(name, {}, { merge: name !== activeName })}
-            action={!isCompact && <StudyCameraButton studyId={studyId} />}
-          >
-            <StudyHeader snapshot={snapshot} tabName={activeName} />
-            <OfflineBanner studyId={studyId} />
-            <AuditNotices studyId={studyId} />
-            {children}
-          </TabLayout>
-        );
-      }}
+      layout={(layoutProps) => <StudyTabLayout {...layoutProps} />}
     >
       {TAB_SCREENS.map(([name, Screen]) => (
         <Tab.Screen key={name} name={name}>
-          {(screenProps) => <StudyTab {...screenProps} Screen={Screen} snapshot={snapshot} />}
+          {(screenProps) => <StudyTab {...screenProps} Screen={Screen} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
+  );
+});
+
+type LayoutProps = Parameters<NonNullable<ComponentProps<typeof Tab.Navigator>["layout"]>>[0];
+
+function StudyTabLayout({ state, navigation, children }: LayoutProps): ReactNode {
+  const { isCompact } = useLayout();
+  const snapshot = useSnapshot();
+  const tabs = useTabItems(snapshot);
+  // A write rarely changes the header, so the tab shows it first.
+  const headerSnapshot = useDeferredValue(snapshot);
+  const studyId = snapshot.study.id;
+  const activeName = state.routes[state.index]?.name ?? "Sessions";
+  // Another tab keeps its selection; the active tab returns to its list.
+  const selectTab = useCallback(
+    (name: StudyTabName, isActive: boolean) => navigation.navigate(name, {}, { merge: !isActive }),
+    [navigation],
+  );
+
+  return (
+    <TabLayout
+      tabs={tabs}
+      activeName={activeName}
+      onSelect={selectTab}
+      action={!isCompact && <StudyCameraButton studyId={studyId} />}
+    >
+      <StudyHeader snapshot={headerSnapshot} tabName={isCompact ? activeName : null} />
+      <OfflineBanner studyId={studyId} />
+      <AuditNotices studyId={studyId} />
+      {children}
+    </TabLayout>
   );
 }
 
 type StudyTabHostProps = BottomTabScreenProps<StudyTabParamList> & {
   Screen: ComponentType<StudyTabProps>;
-  snapshot: StudyView;
 };
 
 /** A hidden tab keeps its last snapshot, so that a write renders only the tab in view. */
-function StudyTab({
-  Screen,
-  snapshot: latestSnapshot,
-  route,
-  navigation,
-}: StudyTabHostProps): ReactNode {
-  const snapshot = useValueWhileFocused(latestSnapshot);
+function StudyTab({ Screen, route, navigation }: StudyTabHostProps): ReactNode {
+  const snapshot = useValueWhileFocused(useSnapshot());
   const selectedId = route.params?.recordId;
   const selectRecord = useCallback(
     (recordId: string | undefined) => navigation.setParams({ recordId }),

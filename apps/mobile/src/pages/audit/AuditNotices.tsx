@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Notice";
 import type { RetainedCopy } from "../../domain/integrity";
@@ -27,7 +27,11 @@ function RetainedCopyNotice({ copy }: { copy: RetainedCopy }): ReactNode {
  * The most serious finding of the per-sync checks, for one study or the whole workspace. A restore
  * can affect every study at once, so findings are shown one at a time.
  */
-export function AuditNotices({ studyId }: { studyId?: string }): ReactNode {
+export const AuditNotices = memo(function AuditNotices({
+  studyId,
+}: {
+  studyId?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const [newKey] = useSigningKeys().newKeys;
   const checkpoint = useStudyCheckpoint(studyId ?? "");
@@ -46,4 +50,4 @@ export function AuditNotices({ studyId }: { studyId?: string }): ReactNode {
     );
   }
   return newKey !== undefined && <SigningKeyNotice key={newKey} verifierKey={newKey} />;
-}
+});

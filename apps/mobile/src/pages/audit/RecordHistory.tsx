@@ -1,4 +1,5 @@
-import { memo, type ReactNode, useMemo } from "react";
+import type { AuditEvent } from "@hazroom/audit-log/event";
+import { memo, useDeferredValue, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { isConnectionError } from "../../api/ApiError";
@@ -27,9 +28,6 @@ export const RecordHistory = memo(function RecordHistory({
   lastSequence,
 }: RecordHistoryProps): ReactNode {
   const { t } = useTranslation();
-  const { log, findLabel } = useStudyEventContext(studyId);
-  const context = useMemo(() => ({ log, findLabel }), [log, findLabel]);
-  const [expandedIds, toggleEvent] = useToggledIds();
   const query = useRecordEvents(studyId, targetId, lastSequence);
   const { data: events, error } = query;
 
@@ -61,19 +59,28 @@ export const RecordHistory = memo(function RecordHistory({
     <Column role="group" aria-label={t("audit.history.title")}>
       <SectionLabel label={t("audit.history.title")} />
       <View>
-        {events?.map((event, index) => (
-          <EventRow
-            key={event.id}
-            event={event}
-            context={context}
-            variant="history"
-            isLast={index === events.length - 1}
-            isExpanded={expandedIds.has(event.id)}
-            onToggle={toggleEvent}
-          />
-        ))}
+        {events && <HistoryRows studyId={studyId} events={events} />}
         {renderStatus()}
       </View>
     </Column>
   );
 });
+
+function HistoryRows({ studyId, events }: { studyId: string; events: AuditEvent[] }): ReactNode {
+  const { log, findLabel } = useStudyEventContext(studyId);
+  // Every change to the study replaces `findLabel`, and should be shown before these rows render.
+  const context = useDeferredValue(useMemo(() => ({ log, findLabel }), [log, findLabel]));
+  const [expandedIds, toggleEvent] = useToggledIds();
+
+  return events.map((event, index) => (
+    <EventRow
+      key={event.id}
+      event={event}
+      context={context}
+      variant="history"
+      isLast={index === events.length - 1}
+      isExpanded={expandedIds.has(event.id)}
+      onToggle={toggleEvent}
+    />
+  ));
+}

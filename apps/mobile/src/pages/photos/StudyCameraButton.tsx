@@ -1,10 +1,14 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FloatingActionButton } from "../../components/FloatingActionButton";
 import { useStudy } from "../../hooks/useStudy";
 import { usePhotoCapture } from "./usePhotoCapture";
 
-export function StudyCameraButton({ studyId }: { studyId: string }): ReactNode {
+export const StudyCameraButton = memo(function StudyCameraButton({
+  studyId,
+}: {
+  studyId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { takePhoto } = usePhotoCapture();
   const isActive = useStudy(studyId).data?.study.status === "active";
@@ -13,4 +17,4 @@ export function StudyCameraButton({ studyId }: { studyId: string }): ReactNode {
       <FloatingActionButton icon="Camera" label={t("photos.openCamera")} onPress={takePhoto} />
     )
   );
-}
+});

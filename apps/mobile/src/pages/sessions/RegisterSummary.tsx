@@ -1,5 +1,5 @@
 import type { Session } from "@hazroom/domain/schemas/session";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
 import { Column } from "../../components/Column";
@@ -14,7 +14,11 @@ import { useRegister } from "./useRegister";
 
 type RegisterSummaryProps = { snapshot: StudyView; session: Session; today: string };
 
-export function RegisterSummary({ snapshot, session, today }: RegisterSummaryProps): ReactNode {
+export const RegisterSummary = memo(function RegisterSummary({
+  snapshot,
+  session,
+  today,
+}: RegisterSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const register = useRegister(snapshot, session);
@@ -41,4 +45,4 @@ export function RegisterSummary({ snapshot, session, today }: RegisterSummaryPro
       </Row>
     </Card>
   );
-}
+});

@@ -4,7 +4,7 @@ import {
   findCurrentSession,
   sortSessionsNewestFirst,
 } from "@hazroom/domain/sessions";
-import { useMemo, type ReactNode } from "react";
+import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState";
 import { Hint } from "../../components/Hint";
@@ -31,6 +31,8 @@ export function SessionsScreen({
   const today = useToday();
   const canManage = hasPermission(usePrincipal(snapshot), "session.manage");
   const sessions = useMemo(() => sortSessionsNewestFirst(snapshot.sessions), [snapshot.sessions]);
+  // A mark shows in its row before the summary counts it.
+  const summarySnapshot = useDeferredValue(snapshot);
   const currentSession = findCurrentSession(sessions);
   const session = useDetailRecord({
     records: sessions,
@@ -75,7 +77,7 @@ export function SessionsScreen({
           highlightedId={isExpanded ? session.id : undefined}
           summary={
             currentSession && (
-              <RegisterSummary snapshot={snapshot} session={currentSession} today={today} />
+              <RegisterSummary snapshot={summarySnapshot} session={currentSession} today={today} />
             )
           }
           action={startAction}

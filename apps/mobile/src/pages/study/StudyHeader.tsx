@@ -1,7 +1,7 @@
 import { hasPermission } from "@hazroom/domain/permissions";
 import type { StudySnapshot } from "@hazroom/domain/schemas/changes";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionMenu } from "../../components/ActionMenu";
@@ -21,12 +21,19 @@ import { RestoreStudyDialog } from "./RestoreStudyDialog";
 import { StudyStatusBadge } from "./StudyStatusBadge";
 import { WorksheetDialog } from "./WorksheetDialog";
 
-type StudyHeaderProps = { snapshot: StudySnapshot; tabName: StudyTabName };
+type StudyHeaderProps = {
+  snapshot: StudySnapshot;
+  /** The tab whose label replaces the title. */
+  tabName: StudyTabName | null;
+};
 
 /** In a narrower window the audit trail moves into the menu, to leave room for the title. */
 const MIN_WIDTH_FOR_AUDIT_BUTTON = 380;
 
-export function StudyHeader({ snapshot, tabName }: StudyHeaderProps): ReactNode {
+export const StudyHeader = memo(function StudyHeader({
+  snapshot,
+  tabName,
+}: StudyHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -57,7 +64,7 @@ export function StudyHeader({ snapshot, tabName }: StudyHeaderProps): ReactNode 
   return (
     <>
       <ScreenHeader
-        title={isCompact ? t(`study.tabs.${tabName}`) : title}
+        title={tabName ? t(`study.tabs.${tabName}`) : title}
         subtitle={subtitleParts.filter(Boolean).join(" · ")}
         badge={!isCompact && <StudyStatusBadge status={status} />}
         onBack={goBack}
@@ -122,7 +129,7 @@ export function StudyHeader({ snapshot, tabName }: StudyHeaderProps): ReactNode 
       {dialog === "restore" && <RestoreStudyDialog studyId={studyId} onClose={closeDialog} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   worksheetNote: {

@@ -1,11 +1,15 @@
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/Text";
 
 /** The node and deviation, without which a proposal cannot be judged. */
-export function Scenario({ suggestion }: { suggestion: Suggestion }): ReactNode {
+export const Scenario = memo(function Scenario({
+  suggestion,
+}: {
+  suggestion: Suggestion;
+}): ReactNode {
   const { t } = useTranslation();
   const parts = [
     { label: t("common.node"), value: suggestion.node },
@@ -23,7 +27,7 @@ export function Scenario({ suggestion }: { suggestion: Suggestion }): ReactNode 
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: 18 },

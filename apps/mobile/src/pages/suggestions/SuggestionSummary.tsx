@@ -1,5 +1,5 @@
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Row";
@@ -15,7 +15,7 @@ type SuggestionSummaryProps = {
 };
 
 /** A suggestion as a dialog quotes it. */
-export function SuggestionSummary({
+export const SuggestionSummary = memo(function SuggestionSummary({
   suggestion,
   source = "model",
 }: SuggestionSummaryProps): ReactNode {
@@ -38,4 +38,4 @@ export function SuggestionSummary({
       <Text variant="label">{`${drawingRef} · ${sourceText}`}</Text>
     </Card>
   );
-}
+});

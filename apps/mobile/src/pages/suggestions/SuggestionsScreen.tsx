@@ -1,5 +1,5 @@
 import { hasPermission } from "@hazroom/domain/permissions";
-import { type ReactNode, useState } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionMenu } from "../../components/ActionMenu";
 import { ListDetailLayout } from "../../components/ListDetailLayout";
@@ -21,36 +21,41 @@ export function SuggestionsScreen(props: StudyTabProps): ReactNode {
   const { snapshot, onSelect } = props;
   const { t } = useTranslation();
   const { isExpanded } = useLayout();
-  const queue = useReviewQueue(props);
+  const { queue, selectedIndex } = useReviewQueue(props);
   const decider = useDecider();
   const [dialog, setDialog] = useState<"import" | "drawings" | "trackRecord" | null>(null);
   const canImport =
     hasPermission(usePrincipal(snapshot), "suggestion.import") &&
     snapshot.study.status === "active";
 
-  const openIndex = isExpanded ? Math.max(queue.selectedIndex, 0) : queue.selectedIndex;
+  const openIndex = isExpanded ? Math.max(selectedIndex, 0) : selectedIndex;
   const openSuggestion = queue.items[openIndex];
-  const openImport = (): void => setDialog("import");
-  const openDrawings = (): void => setDialog("drawings");
   const dialogProps = { snapshot, onClose: () => setDialog(null) };
-  const menu = (
-    <ActionMenu
-      label={t("suggestions.list.menu")}
-      variant="surface"
-      items={[
-        canImport && {
-          label: t("suggestions.import.action"),
-          icon: "DocumentUpload",
-          onPress: openImport,
-        },
-        { label: t("suggestions.drawings.title"), icon: "DocumentText", onPress: openDrawings },
-        {
-          label: t("suggestions.trackRecord.title"),
-          icon: "Chart",
-          onPress: () => setDialog("trackRecord"),
-        },
-      ]}
-    />
+  const menu = useMemo(
+    () => (
+      <ActionMenu
+        label={t("suggestions.list.menu")}
+        variant="surface"
+        items={[
+          canImport && {
+            label: t("suggestions.import.action"),
+            icon: "DocumentUpload",
+            onPress: () => setDialog("import"),
+          },
+          {
+            label: t("suggestions.drawings.title"),
+            icon: "DocumentText",
+            onPress: () => setDialog("drawings"),
+          },
+          {
+            label: t("suggestions.trackRecord.title"),
+            icon: "Chart",
+            onPress: () => setDialog("trackRecord"),
+          },
+        ]}
+      />
+    ),
+    [canImport, t],
   );
 
   return (
@@ -58,8 +63,8 @@ export function SuggestionsScreen(props: StudyTabProps): ReactNode {
       {snapshot.suggestions.length === 0 ? (
         <SuggestionsEmptyState
           study={snapshot.study}
-          onImport={canImport ? openImport : null}
-          onOpenDrawings={openDrawings}
+          onImport={canImport ? () => setDialog("import") : null}
+          onOpenDrawings={() => setDialog("drawings")}
         />
       ) : (
         <ListDetailLayout
@@ -77,13 +82,15 @@ export function SuggestionsScreen(props: StudyTabProps): ReactNode {
                 snapshot={snapshot}
                 suggestion={openSuggestion}
                 index={openIndex}
-                queue={queue}
+                items={queue.items}
+                isInHistory={queue.filters.view === "history"}
                 decider={decider}
                 onSelect={onSelect}
+                onDismissDecided={queue.dismissDecided}
               />
             )
           }
-          isDetailOpen={queue.selectedIndex !== -1}
+          isDetailOpen={selectedIndex !== -1}
           onCloseDetail={() => onSelect(undefined)}
           placeholder={<QueueEmptyState queue={queue} />}
         />

@@ -1,3 +1,5 @@
+import { use } from "react";
+import { IsScreenVisibleContext } from "../../../components/screenContexts";
 import { useEventPages } from "./eventQueries";
 
 const PAGE_SIZE = 10;
@@ -9,5 +11,7 @@ export function useRecordEvents(
   lastSequence: number,
 ): ReturnType<typeof useEventPages> {
   const query = { targetId, includeRegister: true, limit: PAGE_SIZE };
-  return useEventPages({ kind: "study", id: studyId }, query, lastSequence > 0);
+  // Every change to the study invalidates the query, so a hidden screen refetches only on return.
+  const isEnabled = use(IsScreenVisibleContext) && lastSequence > 0;
+  return useEventPages({ kind: "study", id: studyId }, query, isEnabled);
 }

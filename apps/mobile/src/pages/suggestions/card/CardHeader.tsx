@@ -1,5 +1,5 @@
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton } from "../../../components/IconButton";
@@ -16,7 +16,12 @@ type CardHeaderProps = {
   onSelect: (suggestionId: string) => void;
 };
 
-export function CardHeader({ suggestion, items, index, onSelect }: CardHeaderProps): ReactNode {
+export const CardHeader = memo(function CardHeader({
+  suggestion,
+  items,
+  index,
+  onSelect,
+}: CardHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const [previous, next] = [items[index - 1], items[index + 1]];
@@ -55,7 +60,7 @@ export function CardHeader({ suggestion, items, index, onSelect }: CardHeaderPro
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   provenance: { flexGrow: 1, marginLeft: 8 },

@@ -1,5 +1,5 @@
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card";
@@ -11,7 +11,11 @@ import { useLayout } from "../../../theme/useLayout";
 import { formatModel, formatPercentage } from "../suggestionText";
 
 /** The basis, then the confidence: evidence comes before the number. */
-export function ModelEvidence({ suggestion }: { suggestion: Suggestion }): ReactNode {
+export const ModelEvidence = memo(function ModelEvidence({
+  suggestion,
+}: {
+  suggestion: Suggestion;
+}): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const percentage = formatPercentage(suggestion.confidence);
@@ -52,7 +56,7 @@ export function ModelEvidence({ suggestion }: { suggestion: Suggestion }): React
       </Card>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   basis: { flexGrow: 20, flexShrink: 1, flexBasis: 300 },

@@ -1,6 +1,6 @@
 import type { StudySnapshot } from "@hazroom/domain/schemas/changes";
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
-import { type ReactNode, useState } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
@@ -28,11 +28,13 @@ import { useSuggestionLinks } from "./useSuggestionLinks";
 type SuggestionDetailProps = {
   snapshot: StudySnapshot;
   suggestion: Suggestion;
-  /** The index of `suggestion` in `queue.items`. */
+  /** The index of `suggestion` in `items`. */
   index: number;
-  queue: ReviewQueue;
+  items: ReviewQueue["items"];
+  isInHistory: boolean;
   decider: Decider;
   onSelect: (suggestionId: string) => void;
+  onDismissDecided: ReviewQueue["dismissDecided"];
 };
 
 const DECISION_BUTTONS = [
@@ -40,25 +42,26 @@ const DECISION_BUTTONS = [
   { decision: "accept", icon: "TickCircle", variant: "secondary" },
 ] as const;
 
-export function SuggestionDetail({
+export const SuggestionDetail = memo(function SuggestionDetail({
   snapshot,
   suggestion,
   index,
-  queue,
+  items,
+  isInHistory,
   decider,
   onSelect,
+  onDismissDecided,
 }: SuggestionDetailProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const isOnline = useIsOnline();
-  const isInHistory = queue.filters.view === "history";
   const isArchived = snapshot.study.status === "archived";
   const links = useSuggestionLinks(snapshot, suggestion, isInHistory);
   const [displayedDrawingId, setDisplayedDrawingId] = useState<string | null>(null);
   if (displayedDrawingId !== null && displayedDrawingId !== links.drawing?.id)
     setDisplayedDrawingId(null);
 
-  const openNext = (decided: Suggestion): void => queue.dismissDecided(decided, "next");
+  const openNext = (decided: Suggestion): void => onDismissDecided(decided, "next");
   const flow = useDecideSuggestion({
     suggestion,
     decider,
@@ -108,12 +111,7 @@ export function SuggestionDetail({
     <>
       <DetailPane scrollKey={suggestion.id} {...(isInHistory ? historyFooter : queueFooter)}>
         <Column gap={6}>
-          <CardHeader
-            suggestion={suggestion}
-            items={queue.items}
-            index={index}
-            onSelect={onSelect}
-          />
+          <CardHeader suggestion={suggestion} items={items} index={index} onSelect={onSelect} />
           <Scenario suggestion={suggestion} />
           <Text variant="titleLarge" isHeading>
             {suggestion.text}
@@ -156,10 +154,10 @@ export function SuggestionDetail({
         links={links}
         decider={decider}
         flow={flow}
-        onDismissDecided={queue.dismissDecided}
+        onDismissDecided={onDismissDecided}
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ wideButton: { minWidth: 160 } });

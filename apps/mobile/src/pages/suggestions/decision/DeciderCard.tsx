@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../../components/Avatar";
 import { Card } from "../../../components/Card";
@@ -9,7 +9,7 @@ import { useWorkspace } from "../../../hooks/useWorkspace";
 import { EngineerSignInButton } from "./EngineerSignInButton";
 import type { Decider } from "./useDecider";
 
-export function DeciderCard({ decider }: { decider: Decider }): ReactNode {
+export const DeciderCard = memo(function DeciderCard({ decider }: { decider: Decider }): ReactNode {
   const { t } = useTranslation();
   const { workspace } = useWorkspace();
   const { displayName, company } = decider.membership;
@@ -28,4 +28,4 @@ export function DeciderCard({ decider }: { decider: Decider }): ReactNode {
       </Row>
     </Card>
   );
-}
+});

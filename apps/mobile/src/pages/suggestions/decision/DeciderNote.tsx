@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../../components/Avatar";
 import { Column } from "../../../components/Column";
@@ -13,7 +13,7 @@ import { EngineerSignInButton } from "./EngineerSignInButton";
 import type { Decider } from "./useDecider";
 
 /** Says who would decide, or why nobody can. */
-export function DeciderNote({
+export const DeciderNote = memo(function DeciderNote({
   decider,
   isArchived,
 }: {
@@ -67,4 +67,4 @@ export function DeciderNote({
       )}
     </Row>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { getPrincipal, hasPermission } from "@hazroom/domain/permissions";
 import type { Membership } from "@hazroom/domain/schemas/workspace";
-import { use, useEffect, useRef, useState } from "react";
+import { use, useEffect, useMemo, useRef, useState } from "react";
 import type { ApiClient } from "../../../api/apiClient";
 import { FormError } from "../../../components/form/FormError";
 import { IsScreenVisibleContext } from "../../../components/screenContexts";
@@ -61,28 +61,31 @@ export function useDecider(): Decider {
   }, [session, apiClient, getTime]);
 
   const membership = session?.membership ?? ownMembership;
-  return {
-    membership,
-    canDecide: canDecide(membership),
-    temporaryToken: session?.token,
-    async startTemporarySession(token) {
-      try {
-        const { memberships } = await fetchAccount(apiClient, token);
-        const candidate = memberships.find(({ workspaceId }) => workspaceId === workspace.id);
-        if (!candidate || !canDecide(candidate))
-          throw new FormError(i18n.t("suggestions.signIn.notEngineer"));
-        lastActivityTimeRef.current = getTime();
-        setSession({ membership: candidate, token });
-      } catch (error) {
-        discardToken(apiClient, token);
-        throw error;
-      }
-    },
-    endTemporarySession: () => setSession(null),
-    recordActivity() {
-      // A touch that wakes the tablet must not extend a session that has already expired.
-      if (getTime() - lastActivityTimeRef.current < IDLE_TIMEOUT_MS)
-        lastActivityTimeRef.current = getTime();
-    },
-  };
+  return useMemo(
+    () => ({
+      membership,
+      canDecide: canDecide(membership),
+      temporaryToken: session?.token,
+      async startTemporarySession(token) {
+        try {
+          const { memberships } = await fetchAccount(apiClient, token);
+          const candidate = memberships.find(({ workspaceId }) => workspaceId === workspace.id);
+          if (!candidate || !canDecide(candidate))
+            throw new FormError(i18n.t("suggestions.signIn.notEngineer"));
+          lastActivityTimeRef.current = getTime();
+          setSession({ membership: candidate, token });
+        } catch (error) {
+          discardToken(apiClient, token);
+          throw error;
+        }
+      },
+      endTemporarySession: () => setSession(null),
+      recordActivity() {
+        // A touch that wakes the tablet must not extend a session that has already expired.
+        if (getTime() - lastActivityTimeRef.current < IDLE_TIMEOUT_MS)
+          lastActivityTimeRef.current = getTime();
+      },
+    }),
+    [membership, session, apiClient, workspace.id, getTime],
+  );
 }

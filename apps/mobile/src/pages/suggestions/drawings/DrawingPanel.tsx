@@ -1,7 +1,7 @@
 import type { Drawing, Suggestion } from "@hazroom/domain/schemas/suggestion";
 import { formatDrawingRef } from "@hazroom/domain/suggestions/drawingLookup";
 import { normalizeLabel } from "@hazroom/domain/suggestions/labels";
-import { type ReactNode, useState } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -26,7 +26,7 @@ type DrawingPanelProps = {
 
 const MIN_WIDTH_FOR_LABEL = 375;
 
-export function DrawingPanel({
+export const DrawingPanel = memo(function DrawingPanel({
   suggestion: { drawingRef, region },
   drawing,
   isInHistory,
@@ -103,7 +103,7 @@ export function DrawingPanel({
       )}
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, isDark }) => ({
   panel: { flexGrow: 1, overflow: "hidden" },

@@ -1,6 +1,6 @@
 import type { Suggestion } from "@hazroom/domain/schemas/suggestion";
 import { SUGGESTION_KINDS } from "@hazroom/domain/suggestions/kinds";
-import { type ReactNode, useCallback, useMemo } from "react";
+import { memo, useCallback, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Column } from "../../../components/Column";
 import { FilterChip } from "../../../components/FilterChip";
@@ -22,7 +22,12 @@ type SuggestionListProps = {
   menu: ReactNode;
 };
 
-export function SuggestionList({ queue, openId, onSelect, menu }: SuggestionListProps): ReactNode {
+export const SuggestionList = memo(function SuggestionList({
+  queue,
+  openId,
+  onSelect,
+  menu,
+}: SuggestionListProps): ReactNode {
   const { t } = useTranslation();
   const { isExpanded } = useLayout();
   const { filters, updateFilters, items } = queue;
@@ -106,4 +111,4 @@ export function SuggestionList({ queue, openId, onSelect, menu }: SuggestionList
       }
     />
   );
-}
+});

@@ -39,11 +39,13 @@ export function listQueue(
   sortedSuggestions: readonly Suggestion[],
   baseline: QueueBaseline,
 ): Suggestion[] {
-  const queue = sortedSuggestions.filter(
-    ({ state, lastSequence }) => state === "pending" || lastSequence > baseline.sequence,
-  );
-  const isArrival = ({ number }: Suggestion): boolean => (number ?? 0) > baseline.lastNumber;
-  return queue.filter((suggestion) => !isArrival(suggestion)).concat(queue.filter(isArrival));
+  const queue: Suggestion[] = [];
+  const arrivals: Suggestion[] = [];
+  for (const suggestion of sortedSuggestions) {
+    if (suggestion.state !== "pending" && suggestion.lastSequence <= baseline.sequence) continue;
+    ((suggestion.number ?? 0) > baseline.lastNumber ? arrivals : queue).push(suggestion);
+  }
+  return queue.concat(arrivals);
 }
 
 /** Returns the first pending suggestion after `suggestionId`, wrapping round to skipped ones. */

@@ -1,5 +1,5 @@
 import type { Suggestion, SuggestionKind } from "@hazroom/domain/schemas/suggestion";
-import { use, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { use, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { IsScreenVisibleContext } from "../../../components/screenContexts";
 import type { StudyTabProps } from "../../../domain/navigation";
 import { createBaseline, findNextPending, listQueue, sortSuggestions } from "./queueOrder";
@@ -21,15 +21,17 @@ export type ReviewQueue = {
   pendingCount: number;
   decidedCount: number;
   items: readonly Suggestion[];
-  /** The index in `items` of the selected suggestion, or -1. */
-  selectedIndex: number;
   /** Takes a decided suggestion out of the queue, and opens the next one or its own record. */
   dismissDecided: (suggestion: Suggestion, destination: "next" | "history") => void;
 };
 
 const NO_FILTERS: QueueFilters = { view: "pending", node: null, kind: null, query: "" };
 
-export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps): ReviewQueue {
+/** `selectedIndex` is the index in `queue.items` of the selected suggestion, or -1. */
+export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps): {
+  queue: ReviewQueue;
+  selectedIndex: number;
+} {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [baseline, setBaseline] = useState(() => createBaseline(snapshot));
   const [isBaselineExpired, setIsBaselineExpired] = useState(false);
@@ -41,24 +43,20 @@ export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps
     [snapshot.suggestions, baseline.nodes],
   );
   const nodes = useMemo(() => [...new Set(sorted.map(({ node }) => node ?? ""))], [sorted]);
-  const lists = useMemo(
-    () => ({
-      pending: listQueue(sorted, baseline).filter(({ id }) => !dismissedById.has(id)),
-      history: sorted
-        .map((item) => (item.state === "pending" ? dismissedById.get(item.id) : item))
-        .filter((item) => item !== undefined),
-    }),
-    [sorted, baseline, dismissedById],
-  );
   const { view, node, kind, query } = filters;
-  const filtered = useMemo(
-    () =>
-      lists[view].filter(
-        (item) =>
-          (kind === null || item.kind === kind) && (node === null || (item.node ?? "") === node),
-      ),
-    [lists, view, node, kind],
-  );
+  const filtered = useMemo(() => {
+    const isMatch = (item: Suggestion): boolean =>
+      (kind === null || item.kind === kind) && (node === null || (item.node ?? "") === node);
+    if (view === "pending") {
+      return listQueue(sorted, baseline).filter(
+        (item) => isMatch(item) && !dismissedById.has(item.id),
+      );
+    }
+    return sorted
+      .map((item) => (item.state === "pending" ? dismissedById.get(item.id) : item))
+      .filter((item) => item !== undefined)
+      .filter(isMatch);
+  }, [sorted, baseline, dismissedById, view, node, kind]);
   const items = useSuggestionSearch(filtered, query);
 
   const selected = useMemo(() => sorted.find(({ id }) => id === selectedId), [sorted, selectedId]);
@@ -97,24 +95,22 @@ export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps
   }
 
   // A decision completes after a request, by when the queue may have changed.
-  const latestRef = useRef({ snapshot, items });
+  const latestRef = useRef({ snapshot, items, selectedId });
   useLayoutEffect(() => {
-    latestRef.current = { snapshot, items };
+    latestRef.current = { snapshot, items, selectedId };
   });
 
-  return {
-    filters,
-    nodes,
-    pendingCount: sorted.length - lists.history.length,
-    decidedCount: lists.history.length,
-    items,
-    selectedIndex,
-    updateFilters(changes) {
-      setFilters({ ...filters, ...changes });
+  const updateFilters = useCallback<ReviewQueue["updateFilters"]>(
+    (changes) => {
+      setFilters((previous) => ({ ...previous, ...changes }));
       setIsBaselineExpired(true);
-      if (selectedId !== undefined) onSelect(undefined);
+      if (latestRef.current.selectedId !== undefined) onSelect(undefined);
     },
-    dismissDecided(suggestion, destination) {
+    [onSelect],
+  );
+
+  const dismissDecided = useCallback<ReviewQueue["dismissDecided"]>(
+    (suggestion, destination) => {
       const latest = latestRef.current;
       setDismissedById((previous) => new Map(previous).set(suggestion.id, suggestion));
       setBaseline(createBaseline(latest.snapshot));
@@ -125,5 +121,17 @@ export function useReviewQueue({ snapshot, selectedId, onSelect }: StudyTabProps
           : findNextPending(latest.items, suggestion.id)?.id,
       );
     },
-  };
+    [onSelect],
+  );
+
+  const pendingCount = useMemo(
+    () => sorted.filter(({ id, state }) => state === "pending" && !dismissedById.has(id)).length,
+    [sorted, dismissedById],
+  );
+  const decidedCount = sorted.length - pendingCount;
+  const queue = useMemo(
+    () => ({ filters, nodes, pendingCount, decidedCount, items, updateFilters, dismissDecided }),
+    [filters, nodes, pendingCount, decidedCount, items, updateFilters, dismissDecided],
+  );
+  return { queue, selectedIndex };
 }
