@@ -47,6 +47,17 @@ it.each([
   expect(await listParkedTexts()).toEqual(["Behind the portal"]);
 });
 
+it("Scenario 5: a 401 that ends before the health check signs nobody out", async () => {
+  const { app, device, study, listParkedTexts } = await createDeviceFixture(server);
+  device.proxy.intercept(restrictTo(MUTATIONS_URL, respondWithError(401, "unauthenticated"), 1));
+
+  await app.enqueue(study.id, createParkInput("After the portal"));
+  await app.drainOutbox();
+
+  expect(app.getState().auth.isTokenExpired).toBe(false);
+  expect(await listParkedTexts()).toEqual(["After the portal"]);
+});
+
 it("Scenario 6: sync runs when the platform reports no connection but the server answers", async () => {
   const { app, device, study, listParkedTexts } = await createDeviceFixture(server);
   device.emitLinkChange(false);

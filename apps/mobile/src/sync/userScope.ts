@@ -1,6 +1,8 @@
 import type { StudySummary } from "@hazroom/domain/schemas/study";
+import { hasErrorCode } from "../api/ApiError";
 import type { OutboxItem } from "../domain/OutboxItem";
 import { observeStore } from "../redux/store";
+import { fetchAccount } from "../services/account";
 import { createInvalidation } from "./cache/invalidation";
 import { startPrefetch } from "./cache/prefetch";
 import { startQueryPersistence } from "./cache/queryPersistence";
@@ -42,11 +44,22 @@ export function createUserScope(
   const studySync = createStudySync(context, outbox);
   const invalidation = createInvalidation(context, studySync);
 
-  /** A proxy can answer 401 as well, so only a healthy server's refusal expires the token. */
+  /**
+   * A proxy can answer 401 as well, and can start or stop between two requests. So the token
+   * expires only when it is refused between two successful health checks.
+   */
+  async function confirmTokenRefusal(): Promise<void> {
+    if (!(await connectionMonitor.checkHealth()) || signal.aborted) return;
+    const isRefused = await fetchAccount(apiClient).then(
+      () => false,
+      (error: unknown) => hasErrorCode(error, "unauthenticated"),
+    );
+    if (isRefused && (await connectionMonitor.checkHealth()) && !signal.aborted) onTokenExpired();
+  }
+
+  let refusalCheck: Promise<void> | null = null;
   function handleUnauthenticated(): void {
-    void connectionMonitor.checkHealth().then((isHealthy) => {
-      if (isHealthy && !signal.aborted) onTokenExpired();
-    });
+    refusalCheck ??= confirmTokenRefusal().finally(() => (refusalCheck = null));
   }
 
   const mutationQueue = createMutationQueue(context, outbox);
