@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
+import { CollapsibleButton } from "../../components/CollapsibleButton";
 import { useEntitlement } from "../../hooks/useEntitlement";
 import { PlanNotice } from "../plan/PlanNotice";
 import { InviteSheet } from "./InviteSheet";
@@ -13,7 +13,7 @@ export function InviteButton(): ReactElement {
 
   return (
     <>
-      <Button
+      <CollapsibleButton
         label={t("members.invite.action")}
         icon="UserAdd"
         variant="primary"

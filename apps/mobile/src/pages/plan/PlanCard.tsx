@@ -26,7 +26,8 @@ const BADGE_BY_STATE = {
 /** The plan, its status and the study count against its limit. */
 export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
+  const isStacked = isCompact && hasLargeText;
   const entitlement = useEntitlement();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { plan, studyCount, studyLimit } = entitlement;
@@ -62,12 +63,12 @@ export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElemen
 
   return (
     <Card style={styles.card}>
-      <Row gap={isCompact ? 16 : 24}>
+      <Row gap={isCompact ? 16 : 24} isWrapping={isStacked}>
         <Column gap={4} align="center">
           <ProgressRing size={isCompact ? 92 : 124} {...usage} />
           <Text variant="label">{t("plan.studies")}</Text>
         </Column>
-        <Column flex={1}>
+        <Column flex={1} style={isStacked && styles.stackedText}>
           <Row justify="space-between" isWrapping>
             <Text variant={isCompact ? "titleLarge" : "headline"} isHeading>
               {t(`plan.names.${plan}`)}
@@ -88,5 +89,6 @@ export function PlanCard({ onCompare }: { onCompare?: () => void }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: "center" },
+  stackedText: { minWidth: "100%" },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ExportFormat } from "@hazroom/domain/schemas/export";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconContainer } from "../../components/IconContainer";
@@ -15,15 +15,18 @@ import { useRequestExport } from "./useExports";
 
 type ExportFormatCardProps = { studyId: string; format: ExportFormat };
 
+const MIN_CARD_WIDTH = 230;
+
 export function ExportFormatCard({ studyId, format }: ExportFormatCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { canExport } = useEntitlement();
   const isOnline = useIsOnline();
   const request = useRequestExport(studyId);
   const [isPlanNoticeOpen, setIsPlanNoticeOpen] = useState(false);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
       <Row gap={12}>
         <IconContainer icon={FORMAT_ICONS[format]} />
         <Text variant="titleMedium" isHeading>
@@ -48,6 +51,6 @@ export function ExportFormatCard({ studyId, format }: ExportFormatCardProps): Re
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
+  card: { flexGrow: 1, flexShrink: 1 },
   description: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
+import { CollapsibleButton } from "../../components/CollapsibleButton";
 import { EmptyState } from "../../components/EmptyState";
 import { Notice } from "../../components/Notice";
 import { RecordList } from "../../components/RecordList";
@@ -91,7 +92,7 @@ export function SyncScreen(): ReactNode {
       subtitle={t(isOnline ? "sync.subtitleOnline" : "sync.subtitleOffline")}
       maxWidth={MAX_WIDTH}
       actions={
-        <Button
+        <CollapsibleButton
           label={t("sync.syncNow")}
           variant="surface"
           icon="Refresh"

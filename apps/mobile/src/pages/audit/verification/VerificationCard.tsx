@@ -74,7 +74,7 @@ export function VerificationCard({ studyId }: { studyId: string }): ReactNode {
       {error && (
         <Notice title={t("audit.verification.incomplete")} message={getErrorMessage(error)} />
       )}
-      <Row>
+      <Row isWrapping>
         <Button
           label={t(result ? "audit.verification.verifyAgain" : "audit.verification.verify")}
           icon={result ? "Refresh" : "ShieldSearch"}

@@ -23,7 +23,7 @@ export const CardHeader = memo(function CardHeader({
   onSelect,
 }: CardHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const [previous, next] = [items[index - 1], items[index + 1]];
   const provenance =
     suggestion.state === "pending"
@@ -31,7 +31,7 @@ export const CardHeader = memo(function CardHeader({
       : t("suggestions.card.provenanceBrief");
 
   return (
-    <Row gap={0} justify="space-between" isWrapping={isCompact}>
+    <Row gap={0} justify="space-between" isWrapping={isCompact || hasLargeText}>
       <KindBadge kind={suggestion.kind} />
       <Text variant="label" style={styles.provenance}>
         <Text weight="bold" color="onSurface">
