@@ -109,6 +109,12 @@ test("a member of two workspaces picks one, switches and stays there", async ({
   await clickButton(page, /Eastfleet Chemicals/);
   await clickButton(page, /^Northmere Process Safety Professional/);
   await expectText(page, study.title);
+  const readStoredAuth = async () => {
+    const { origins } = await page.context().storageState({ indexedDB: true });
+    const stores = origins.flatMap(({ indexedDB }) => indexedDB).flatMap(({ stores }) => stores);
+    return stores.flatMap(({ records }) => records).find(({ key }) => key === "auth")?.value;
+  };
+  await expect.poll(readStoredAuth).toContain(study.workspaceId);
 
   await page.reload();
   await expectText(page, study.title);

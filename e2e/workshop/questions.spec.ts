@@ -68,11 +68,9 @@ test("a question is corrected, followed up, found and made a recommendation", as
   const getStudy = () => api.getStudy(chair, study.id);
   const question = (await getStudy()).questions.find(({ number }) => number === 2);
   expect(question).toMatchObject({ raisedBy: null, raisedByName: "Night shift lead" });
-  await expect
-    .poll(getStudy)
-    .toMatchObject({
-      recommendations: [{ sourceQuestionId: question.id, node: "Feed drum V-100" }],
-    });
+  await expect.poll(getStudy).toMatchObject({
+    recommendations: [{ sourceQuestionId: question.id, node: "Feed drum V-100" }],
+  });
 });
 
 test("a half-typed answer survives a restart, rotation, a tab switch and another's answer", async ({
