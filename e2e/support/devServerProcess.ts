@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { findFreePort } from "@hazroom/dev-server/freePort";
 import { createTemporaryDatabase } from "@hazroom/server/test/temporaryDatabase";
-import { ensureWebBuild, PROJECT_DIRECTORY } from "./webBuild";
+import { PROJECT_DIRECTORY } from "./webBuild";
 
 export type DevServerProcess = Awaited<ReturnType<typeof startDevServerProcess>>;
 
@@ -30,7 +30,8 @@ export async function startDevServerProcess() {
           PUBLIC_URL: url,
           DATABASE_URL: database.url,
           DATA_DIRECTORY: dataDirectory,
-          WEB_APP_DIRECTORY: ensureWebBuild(),
+          // Set by Playwright's global setup. Building here would race between workers.
+          WEB_APP_DIRECTORY: process.env.HAZROOM_WEB_BUILD,
           RATE_LIMIT_PER_MINUTE: "100000",
           LOG_LEVEL: "error",
           ...environment,
