@@ -17,6 +17,8 @@ import { FormError, getSubmitErrorMessage } from "./FormError";
 export type FormProps<Values> = {
   /** The key under which changed fields are stored on the device. Null stores nothing. */
   draftKey: string | null;
+  /** Fields that the draft leaves out. */
+  unstoredFields?: readonly string[];
   /** JSON values. They are read at mount and after each successful submission. */
   initialValues: Values;
   validationSchema?: ISchema<unknown>;
@@ -32,6 +34,7 @@ export function Form<Values extends FormikValues>(props: FormProps<Values>): Rea
 
 function KeyedForm<Values extends FormikValues>({
   draftKey,
+  unstoredFields,
   initialValues,
   validationSchema,
   onSubmit,
@@ -50,7 +53,9 @@ function KeyedForm<Values extends FormikValues>({
     if (draftKey === null) return;
     // Unchanged fields are left out, so that an old draft never reverts someone else's edit.
     const changes = Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name]),
+      ([name, value]) =>
+        !unstoredFields?.includes(name) &&
+        JSON.stringify(value) !== JSON.stringify(baseValues[name]),
     );
     if (changes.length === 0 && getDraft(draftKey) === undefined) return;
     const write =

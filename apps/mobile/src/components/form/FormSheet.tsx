@@ -29,6 +29,7 @@ type SheetProps = {
 
 /** A form in a dialog. Dismissing it keeps the draft; Cancel asks before discarding it. */
 export function FormSheet<Values extends FormikValues>({
+  unstoredFields,
   initialValues,
   validationSchema,
   onSubmit,
@@ -57,6 +58,7 @@ export function FormSheet<Values extends FormikValues>({
     <Overlay label={sheetProps.title} onClose={requestClose}>
       <Form
         draftKey={sheetProps.draftKey}
+        unstoredFields={unstoredFields}
         initialValues={initialValues}
         validationSchema={validationSchema}
         onSubmit={submitAndClose}
@@ -87,7 +89,7 @@ function FormSheetContent({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function cancelForm(): void {
-    const hasChanges = draftKey === null ? dirty : getDraft(draftKey) !== undefined;
+    const hasChanges = dirty || (draftKey !== null && getDraft(draftKey) !== undefined);
     if (hasChanges) setIsConfirmingDiscard(true);
     else dialogProps.onClose();
   }
