@@ -1,6 +1,7 @@
 import { use, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { LARGE_TOUCH_TARGET, RADIUS, TOUCH_TARGET } from "../theme/metrics";
+import { useLayout } from "../theme/useLayout";
 import { DISABLED_STYLE, useButtonColors, type ButtonVariant } from "./buttonColors";
 import { IsButtonStretchedContext } from "./ButtonRow";
 import { Icon } from "./Icon";
@@ -41,7 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { containerStyle, foreground } = useButtonColors(variant);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const isStretched = use(IsButtonStretchedContext);
 
   return (

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Platform, useWindowDimensions, View } from "react-native";
+import { Platform, View } from "react-native";
 import { createStyles } from "../theme/createStyles";
 import { LARGE_TOUCH_TARGET, RADIUS } from "../theme/metrics";
+import { useLayout } from "../theme/useLayout";
 import { Icon } from "./Icon";
 import { ScalePressable } from "./ScalePressable";
 import { useSurfaceStyles } from "./surfaceStyles";
@@ -44,10 +45,7 @@ export function ListItem({
 }: ListItemProps): ReactNode {
   const styles = useStyles();
   const surfaceStyles = useSurfaceStyles();
-  const minWidth = Math.min(
-    MIN_TEXT_WIDTH * useWindowDimensions().fontScale,
-    MAX_RESERVED_TEXT_WIDTH,
-  );
+  const minWidth = Math.min(MIN_TEXT_WIDTH * useLayout().fontScale, MAX_RESERVED_TEXT_WIDTH);
   const style = [
     styles.item,
     variant === "inset" && styles.tile,

@@ -6,6 +6,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from "react-native";
+import { scaleTextStyle } from "../theme/browserFontScale";
 import type { ColorName } from "../theme/colors";
 import { FONT_WEIGHTS, TEXT_VARIANTS } from "../theme/typography";
 import { useTheme } from "../theme/useTheme";
@@ -38,26 +39,32 @@ export function Text({
   isHeading,
   style,
   children,
+  allowFontScaling,
+  maxFontSizeMultiplier = variant && MAX_FONT_SCALES[variant],
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const isNested = use(IsNestedContext);
   const appliedVariant = variant ?? (isNested ? undefined : "body");
   const appliedColor = color ?? (isNested ? undefined : getDefaultColor(variant));
+  const scalingProps = { allowFontScaling, maxFontSizeMultiplier };
 
   return (
     <NativeText
       role={isHeading ? "heading" : undefined}
-      maxFontSizeMultiplier={variant && MAX_FONT_SCALES[variant]}
+      {...scalingProps}
       {...textProps}
-      style={[
-        appliedVariant && styles[appliedVariant],
-        weight && styles[weight],
-        appliedColor && { color: colors[appliedColor] },
-        align && { textAlign: align },
-        styles.shrinkable,
-        style,
-      ]}
+      style={scaleTextStyle(
+        [
+          appliedVariant && styles[appliedVariant],
+          weight && styles[weight],
+          appliedColor && { color: colors[appliedColor] },
+          align && { textAlign: align },
+          styles.shrinkable,
+          style,
+        ],
+        scalingProps,
+      )}
     >
       {typeof children === "string" && !textProps.selectable ? (
         preventTagBreaks(children)

@@ -1,4 +1,5 @@
 import { Platform, type TextStyle } from "react-native";
+import { BROWSER_FONT_SCALE } from "./browserFontScale";
 
 // Native platforms fall back to the system font by themselves; a browser would choose a serif.
 const FALLBACK_FONTS = Platform.OS === "web" ? ", system-ui, sans-serif" : "";
@@ -21,4 +22,7 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 /** Mobile Safari zooms into an input whose font size is below 16. */
-export const INPUT_TEXT = { ...FONT_WEIGHTS.medium, fontSize: 16 } satisfies TextStyle;
+export const INPUT_TEXT = {
+  ...FONT_WEIGHTS.medium,
+  fontSize: 16 * BROWSER_FONT_SCALE,
+} satisfies TextStyle;

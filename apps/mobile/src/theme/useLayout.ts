@@ -1,4 +1,5 @@
 import { useWindowDimensions } from "react-native";
+import { BROWSER_FONT_SCALE } from "./browserFontScale";
 
 type SizeClass = "compact" | "medium" | "expanded";
 
@@ -8,6 +9,7 @@ type Layout = {
   isExpanded: boolean;
   /** Whether the system text size calls for fewer things side by side. */
   hasLargeText: boolean;
+  fontScale: number;
   gutter: number;
   width: number;
   height: number;
@@ -19,7 +21,8 @@ const LARGE_FONT_SCALE = 1.5;
 
 /** Classifies the window rather than the screen, so that split screen gets the right layout. */
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale: nativeFontScale } = useWindowDimensions();
+  const fontScale = nativeFontScale * BROWSER_FONT_SCALE;
   const isCompact = width < MEDIUM_MIN_WIDTH;
   const isExpanded = width >= EXPANDED_MIN_WIDTH;
   const sizeClass = isCompact ? "compact" : isExpanded ? "expanded" : "medium";
@@ -28,6 +31,7 @@ export function useLayout(): Layout {
     isCompact,
     isExpanded,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,
+    fontScale,
     gutter: isCompact ? 18 : 24,
     width,
     height,

@@ -1,7 +1,7 @@
 import type { ExportFormat } from "@hazroom/domain/schemas/export";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconContainer } from "../../components/IconContainer";
@@ -10,6 +10,7 @@ import { Text } from "../../components/Text";
 import { useEntitlement } from "../../hooks/useEntitlement";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { PlanNotice } from "../plan/PlanNotice";
+import { useLayout } from "../../theme/useLayout";
 import { FORMAT_ICONS } from "./formatIcons";
 import { useRequestExport } from "./useExports";
 
@@ -19,7 +20,7 @@ const MIN_CARD_WIDTH = 230;
 
 export function ExportFormatCard({ studyId, format }: ExportFormatCardProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const { canExport } = useEntitlement();
   const isOnline = useIsOnline();
   const request = useRequestExport(studyId);

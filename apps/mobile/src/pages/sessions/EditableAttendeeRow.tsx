@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ScalePressable } from "../../components/ScalePressable";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Switch } from "../../components/Switch";
 import { TOUCH_TARGET } from "../../theme/metrics";
+import { useLayout } from "../../theme/useLayout";
 import { AttendeeLabel, type AttendeeLabelProps } from "./AttendeeLabel";
 import type { Mark, RegisterRow } from "./registerRows";
 import { listRoleOptions } from "./roleOptions";
@@ -25,7 +26,7 @@ export const EditableAttendeeRow = memo(function EditableAttendeeRow({
   ...labelProps
 }: EditableAttendeeRowProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const { row } = labelProps;
   const name = row.displayName;
   const nameWidth = LONG_NAME.test(name) ? WIDTHS.longName : WIDTHS.name;

@@ -2,7 +2,7 @@ import { validateRegister } from "@hazroom/domain/register";
 import type { Session } from "@hazroom/domain/schemas/session";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { DetailPane } from "../../components/DetailPane";
 import { playWarningHaptic } from "../../components/haptics";
@@ -43,8 +43,7 @@ export function SessionDetail({
   canManage,
 }: SessionDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isExpanded } = useLayout();
-  const { height, fontScale } = useWindowDimensions();
+  const { isCompact, isExpanded, height, fontScale } = useLayout();
   const isPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNING || (isExpanded && fontScale === 1);
   const { study, syncStateById } = snapshot;
   const { attendances, rows, copy } = useRegister(snapshot, session);

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LabeledValue } from "../../../components/LabeledValue";
+import { useLayout } from "../../../theme/useLayout";
 import type { FieldValue } from "./recordFields";
 
 type ValueGridProps = {
@@ -14,7 +15,7 @@ const MAX_COLUMN_COUNT = 3;
 
 /** Lays values out in as many columns as fit. It measures itself, since it also sits in panels. */
 export function ValueGrid({ values, children }: ValueGridProps): ReactNode {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useLayout();
   const [width, setWidth] = useState(windowWidth);
   const fittingColumnCount = Math.floor(width / (MIN_CELL_WIDTH * fontScale));
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
