@@ -64,6 +64,21 @@ describe("canCreateStudy", () => {
   ] as const)("on %s with %i studies is %s", (plan, studyCount, expected) => {
     expect(canCreateStudy(buildEntitlement(plan, "active", { studyCount }))).toBe(expected);
   });
+
+  it.each([
+    ["team", "canceled", "2027-03-02T09:00:00.000Z", false],
+    ["team", "past_due", "2027-03-14T09:00:00.000Z", true],
+    ["team", "past_due", "2027-03-15T09:00:00.000Z", false],
+    ["basic", "canceled", "2027-03-15T09:00:00.000Z", true],
+  ] as const)("with no study on %s, %s, at %s is %s", (plan, status, now, expected) => {
+    expect(canCreateStudy(buildEntitlement(plan, status, { studyCount: 0, now }))).toBe(expected);
+  });
+
+  it("allows Basic's one study when the billing service refuses to confirm an active plan", () => {
+    const entitlement = restrictToBasic(buildEntitlement("team", "active", { studyCount: 0 }));
+
+    expect(canCreateStudy(entitlement)).toBe(true);
+  });
 });
 
 it("keeps the study count when it restricts an entitlement to Basic", () => {

@@ -51,10 +51,24 @@ export function restrictToBasic(entitlement: Entitlement): Entitlement {
   return { ...entitlement, effectivePlan: "basic", ...PLAN_LIMITS.basic };
 }
 
-export function canCreateStudy({ studyLimit, studyCount }: Entitlement): boolean {
+/** A canceled or unpaid subscription blocks a new study even below Basic's limit. */
+export function canCreateStudy(entitlement: Entitlement): boolean {
+  const state = getSubscriptionState(entitlement);
+  if (state === "canceled" || state === "unpaid") return false;
+  const { studyLimit, studyCount } = entitlement;
   return studyLimit === null || studyCount < studyLimit;
 }
 
 export function isSubscriptionLapsed({ plan, effectivePlan }: Entitlement): boolean {
   return effectivePlan !== plan;
+}
+
+type SubscriptionState = "free" | "active" | "grace" | "unpaid" | "canceled" | "unconfirmed";
+
+export function getSubscriptionState(entitlement: Entitlement): SubscriptionState {
+  if (entitlement.plan === "basic") return "free";
+  if (entitlement.subscriptionStatus === "canceled") return "canceled";
+  const isLapsed = isSubscriptionLapsed(entitlement);
+  if (entitlement.subscriptionStatus === "past_due") return isLapsed ? "unpaid" : "grace";
+  return isLapsed ? "unconfirmed" : "active";
 }

@@ -67,6 +67,8 @@ export const plan = {
     canceledTitle: "The {{plan}} subscription was canceled",
     unconfirmedTitle: "The {{plan}} plan couldn’t be confirmed",
     lapsedMessage:
+      "New studies, exports and invitations have stopped. You can keep working in every existing study.",
+    unconfirmedMessage:
       "Basic limits apply to new studies, exports and invitations. You can keep working in every existing study.",
   },
 } as const;

@@ -1,3 +1,4 @@
+import { getSubscriptionState } from "@hazroom/domain/plans";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,7 +13,6 @@ import { useEntitlement } from "../../hooks/useEntitlement";
 import { useLayout } from "../../theme/useLayout";
 import { ManageSubscriptionButton } from "./ManageSubscriptionButton";
 import { NoBillingPageDialog } from "./NoBillingPageDialog";
-import { getSubscriptionState } from "./subscriptionState";
 
 const BADGE_BY_STATE = {
   free: { tone: "neutral" },
