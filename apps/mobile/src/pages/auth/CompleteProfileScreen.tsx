@@ -42,7 +42,8 @@ export function CompleteProfileScreen(): ReactElement {
   return (
     <AuthLayout title={t("auth.profile.title")} subtitle={t("auth.profile.subtitle")}>
       <Form
-        draftKey={null}
+        draftKey="profile"
+        unstoredFields={["password"]}
         initialValues={{ displayName: "", password: "" }}
         validationSchema={object({
           displayName: createNameSchema(),

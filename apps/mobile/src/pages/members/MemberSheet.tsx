@@ -29,8 +29,9 @@ export function MemberSheet({ member, onClose, children }: MemberSheetProps): Re
       title={member.displayName}
       subtitle={member.email ?? undefined}
       submitLabel={t("common.save")}
-      // A restored draft could change a member's rights in a later, unrelated save.
-      draftKey={isAdmin ? null : `membership.update:${member.id}`}
+      draftKey={`membership.update:${member.id}`}
+      // Restored from a draft, these could change a member's rights in a later, unrelated save.
+      unstoredFields={["role", "isEngineer"]}
       initialValues={{ role, isEngineer, company: company ?? "", discipline: discipline ?? "" }}
       validationSchema={object({
         company: createOptionalTextSchema(TEXT_LIMITS.short),
