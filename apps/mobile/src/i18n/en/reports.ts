@@ -21,6 +21,7 @@ export const reports = {
     },
   },
   listTitle: "Exports of this study",
+  search: "Search exports",
   requestedBy: "{{name}} · {{time}}",
   kilobytes: "{{size}} kB",
   megabytes: "{{size}} MB",

@@ -81,6 +81,7 @@ export const settings = {
     scope:
       "A key can list studies, add drawings and suggestions, and read accepted items. It can never decide a suggestion.",
     adminOnly: "Only an admin can manage API keys",
+    search: "Search keys",
     emptyTitle: "No API keys",
     emptyMessage:
       "Create one to let your own model, or the web worksheet, connect to this workspace.",

@@ -5,6 +5,7 @@ export const workspaces = {
   firstTitle: "Set up your workspace",
   firstMessage:
     "A workspace holds your team’s studies, members and plan. Create one, or ask a colleague to invite {{email}}.",
+  search: "Search workspaces",
   current: "Current",
   accessLost:
     "You no longer have access to the workspace you were in. One of its admins can add you back.",

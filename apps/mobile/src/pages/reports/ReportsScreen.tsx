@@ -1,18 +1,31 @@
+import type { Export } from "@hazroom/domain/schemas/export";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryState } from "../../components/QueryState";
 import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
+import { SearchableList } from "../../components/SearchableList";
 import { SectionLabel } from "../../components/SectionLabel";
 import type { ScreenProps } from "../../domain/navigation";
 import { useStudy } from "../../hooks/useStudy";
+import { formatDateTime } from "../../i18n/formatDate";
+import { i18n } from "../../i18n/i18n";
 import { ExportFormatCard } from "./ExportFormatCard";
 import { ExportNotices } from "./ExportNotices";
 import { ExportRow } from "./ExportRow";
 import { useExports } from "./useExports";
 
 const FORMATS = ["pdf", "xlsx", "bundle"] as const;
+
+function getExportSearchFields({ format, requestedByName, requestedAt }: Export): string[] {
+  return [
+    format,
+    i18n.t(`reports.formats.${format}.name`),
+    requestedByName,
+    formatDateTime(requestedAt),
+  ];
+}
 
 export function ReportsScreen({ route }: ScreenProps<"Reports">): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +51,12 @@ export function ReportsScreen({ route }: ScreenProps<"Reports">): ReactElement {
               message={t("reports.emptyMessage")}
             />
           ) : (
-            records.map((record) => <ExportRow key={record.id} record={record} />)
+            <SearchableList
+              searchLabel={t("reports.search")}
+              items={records}
+              getSearchFields={getExportSearchFields}
+              renderItem={(record) => <ExportRow record={record} />}
+            />
           )
         }
       </QueryState>

@@ -23,8 +23,6 @@ type RegisterListProps = {
   footer: ReactNode;
 };
 
-const MAX_ROWS_WITHOUT_SEARCH = 12;
-
 function groupByPresence(rows: readonly RegisterRow[]): RecordSection<RegisterRow>[] {
   return (["present", "absent"] as const).flatMap((key) => {
     const items = rows.filter(({ present }) => present === (key === "present"));
@@ -89,7 +87,7 @@ export function RegisterList({
         header={
           <>
             {header}
-            {(rows.length > MAX_ROWS_WITHOUT_SEARCH || query !== "") && (
+            {(rows.length > 1 || query !== "") && (
               <SearchField
                 label={t("sessions.register.search")}
                 variant="inset"

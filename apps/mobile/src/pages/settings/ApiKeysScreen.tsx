@@ -1,12 +1,13 @@
+import type { ApiKey } from "@hazroom/domain/schemas/workspace";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
-import { Column } from "../../components/Column";
 import { EmptyState } from "../../components/EmptyState";
 import { Notice } from "../../components/Notice";
 import { QueryState } from "../../components/QueryState";
 import { Screen } from "../../components/Screen";
+import { SearchableList } from "../../components/SearchableList";
 import { useApiClient } from "../../hooks/useApiClient";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { getApiKeysQueryOptions } from "../../services/accountQueries";
@@ -31,6 +32,10 @@ export function ApiKeysScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+function getApiKeySearchFields({ name, createdByName }: ApiKey): string[] {
+  return [name, createdByName];
 }
 
 function ApiKeyList({ workspaceId }: { workspaceId: string }): ReactElement {
@@ -64,11 +69,12 @@ function ApiKeyList({ workspaceId }: { workspaceId: string }): ReactElement {
             </EmptyState>
           ) : (
             <>
-              <Column gap={8}>
-                {apiKeys.map((apiKey) => (
-                  <ApiKeyRow key={apiKey.id} apiKey={apiKey} />
-                ))}
-              </Column>
+              <SearchableList
+                searchLabel={t("settings.apiKeys.search")}
+                items={apiKeys}
+                getSearchFields={getApiKeySearchFields}
+                renderItem={(apiKey) => <ApiKeyRow apiKey={apiKey} />}
+              />
               {createButton}
             </>
           )
