@@ -50,8 +50,8 @@ export function createStudy(
 
     const entitlement = await loadEntitlement(context, scope.transaction, workspaceId);
     if (!canCreateStudy(entitlement)) {
-      const { studyCount, studyLimit } = entitlement;
-      const message = `studyCount ${studyCount} has reached studyLimit ${studyLimit}`;
+      const { studyCount, studyLimit, subscriptionStatus } = entitlement;
+      const message = `no study can be added at studyCount ${studyCount}, studyLimit ${studyLimit} and subscriptionStatus ${subscriptionStatus}`;
       throw new DomainError("study_limit_reached", message, { studyCount, studyLimit });
     }
 
