@@ -7,6 +7,7 @@ import { MAIL_JOBS } from "./infrastructure/mail/jobs";
 import { createSmtpMailer } from "./infrastructure/mail/Mailer";
 import { createRealtime } from "./infrastructure/realtime/createRealtime";
 import { createFileStorage } from "./infrastructure/storage/createFileStorage";
+import { STORAGE_JOBS } from "./infrastructure/storage/jobs";
 import { createLogger } from "./logger";
 import { AUDIT_JOBS } from "./modules/audit/jobs";
 import { AUTH_JOBS } from "./modules/auth/jobs";
@@ -23,6 +24,7 @@ const JOBS = [
   MAIL_JOBS,
   PHOTO_JOBS,
   RECOMMENDATION_JOBS,
+  STORAGE_JOBS,
 ].flat();
 
 export type RuntimeOptions = { now?: () => Date; logDestination?: DestinationStream };

@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { createWriteStream, existsSync } from "node:fs";
 import { rm } from "node:fs/promises";
 import { ExportRequest } from "@hazroom/domain/schemas/export";
 import type { Command } from "commander";
@@ -32,7 +32,8 @@ export function registerExportStudyCommand(program: Command): void {
           requestedAt: context.now().toISOString(),
         };
         try {
-          const file = await renderExport(context, request, outputPath);
+          const output = createWriteStream(outputPath, { flags: "wx", mode: 0o600 });
+          const file = await renderExport(context, request, output);
           console.log(
             `Wrote ${outputPath}: ${file.snapshotSequence} events, SHA-256 ${file.sha256}`,
           );

@@ -1,3 +1,4 @@
+import { DomainError } from "@hazroom/domain/errors";
 import pg from "pg";
 
 const UNIQUE_VIOLATION = "23505";
@@ -35,4 +36,10 @@ export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
     NETWORK_ERROR_CODES.includes(error.code ?? "") ||
     CONNECTION_ERROR_MESSAGE.test(error.message)
   );
+}
+
+/** Rethrows an outage as `unavailable`, which a child process can report, and the rest as it is. */
+export function rethrowDatabaseError(error: Error): never {
+  if (!isDatabaseUnavailable(error)) throw error;
+  throw new DomainError("unavailable", "the database is unavailable");
 }

@@ -1,6 +1,7 @@
 import { createValidationError, DomainError, STATUS_BY_ERROR_CODE } from "@hazroom/domain/errors";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { isDatabaseUnavailable, isUniqueViolation } from "../database/errors";
+import { discardBody } from "./requestBody";
 
 /** Maps any failure to an API error. The message of an unexpected one is never sent to a client. */
 function convertToDomainError(error: FastifyError | DomainError): DomainError {
@@ -30,6 +31,9 @@ export function handleError(
 
   const retryAfterSeconds = domainError.details?.retryAfterSeconds;
   if (typeof retryAfterSeconds === "number") reply.header("retry-after", retryAfterSeconds);
+  discardBody(request.raw);
+  // Fastify asks to close the connection when it refuses a body.
+  if (reply.hasHeader("connection")) reply.removeHeader("connection");
   // A file route may have set its own headers before it failed.
   reply
     .code(status)

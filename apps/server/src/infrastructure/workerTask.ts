@@ -1,56 +1,95 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
+import type { FileHandle } from "node:fs/promises";
+import { constants, getPriority, setPriority } from "node:os";
 import { DomainError, type ErrorBody } from "@hazroom/domain/errors";
-import pLimit from "p-limit";
+import pLimit, { type LimitFunction } from "p-limit";
 
-// Runs the work of a large upload in a child process. It then neither delays other requests nor,
-// by exhausting memory or crashing a native library, ends the server.
+// Runs heavy work in a child process. It then neither delays other requests nor, by exhausting
+// memory or crashing a native library, ends the server.
 
 type WorkerMessage<Result> = { result: Result } | { error: ErrorBody };
+
+type WorkerProfile = {
+  limitConcurrency: LimitFunction;
+  timeoutMs: number;
+  heapFlag: string;
+  /** Defaults to the server's. */
+  environment?: Record<string, string | undefined>;
+  isLowPriority?: boolean;
+};
+
+const REQUEST_PROFILE: WorkerProfile = {
+  limitConcurrency: pLimit(2),
+  timeoutMs: 90_000,
+  heapFlag: "--max-old-space-size=512",
+};
+
+const PROFILES = {
+  request: REQUEST_PROFILE,
+  // A file parser must not inherit the signing key or the database's address.
+  parser: { ...REQUEST_PROFILE, environment: { TMPDIR: process.env.TMPDIR } },
+  job: {
+    // JOB_CONCURRENCY bounds these.
+    limitConcurrency: pLimit(Infinity),
+    timeoutMs: 30 * 60_000,
+    // By default V8 lets the heap reach four times its live size before it collects.
+    heapFlag: "--heap-growing-percent=25",
+    isLowPriority: true,
+  },
+};
 
 type WorkerTask = {
   /** The result of `resolveWorkerEntry` for a file that calls `serveWorkerTask`. */
   entry: { path: string; execArgv: string[] };
+  profile: keyof typeof PROFILES;
   input: object;
+  /** The child has this file open as `WORKER_FILE`. */
+  file?: FileHandle;
+  signal?: AbortSignal;
   /** Thrown when the task exceeds its time or memory limit. */
-  limitError: DomainError;
+  limitError?: DomainError;
 };
 
-const MAX_CONCURRENT_TASKS = 2;
-const MAX_HEAP_MEGABYTES = 512;
-const TIMEOUT_MS = 90_000;
+/** Follows standard input, output and error, and the IPC channel. */
+export const WORKER_FILE = { fd: 4 };
 
-const limitConcurrency = pLimit(MAX_CONCURRENT_TASKS);
+/** Never above the server's own priority, since raising one needs a privilege. */
+const LOW_PRIORITY = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
 
-export function runWorkerTask<Result>({ entry, input, limitError }: WorkerTask): Promise<Result> {
-  return limitConcurrency(
-    () =>
-      new Promise<Result>((resolve, reject) => {
-        const child = fork(entry.path, {
-          execArgv: [...entry.execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-          // A file parser must not inherit the signing key or the database's address.
-          env: { TMPDIR: process.env.TMPDIR },
-          serialization: "advanced",
-          stdio: ["ignore", "ignore", "pipe", "ipc"],
-          timeout: TIMEOUT_MS,
-          killSignal: "SIGKILL",
-        });
-        let errorOutput = "";
-        child.stderr?.on("data", (chunk: Buffer) => (errorOutput = chunk.toString()));
-        child.on("error", reject);
-        child.send(input);
-        child.once("message", (message: WorkerMessage<Result>) => {
-          child.kill("SIGKILL");
-          if ("result" in message) return resolve(message.result);
-          const { code, message: text, details } = message.error;
-          reject(new DomainError(code, text, details));
-        });
-        child.once("close", (exitCode) => {
-          const isKilled = exitCode === null;
-          reject(isKilled ? limitError : new Error(`${entry.path} failed: ${errorOutput}`));
-        });
-      }),
-  );
+function forkWorker<Result>(task: WorkerTask, profile: WorkerProfile): Promise<Result> {
+  const { entry, input, file, signal, limitError } = task;
+  return new Promise((resolve, reject) => {
+    const child = fork(entry.path, {
+      execArgv: [...entry.execArgv, profile.heapFlag],
+      env: profile.environment,
+      serialization: "advanced",
+      stdio: ["ignore", "ignore", "pipe", "ipc", file?.fd ?? "ignore"],
+      signal,
+      timeout: profile.timeoutMs,
+      killSignal: "SIGKILL",
+    });
+    let errorOutput = "";
+    child.stderr?.on("data", (chunk: Buffer) => (errorOutput = chunk.toString()));
+    child.on("error", reject);
+    if (profile.isLowPriority && child.pid) setPriority(child.pid, LOW_PRIORITY);
+    child.send(input);
+    child.once("message", (message: WorkerMessage<Result>) => {
+      child.kill("SIGKILL");
+      if ("result" in message) return resolve(message.result);
+      const { code, message: text, details } = message.error;
+      reject(new DomainError(code, text, details));
+    });
+    child.once("close", (exitCode, exitSignal) => {
+      if (exitSignal && limitError) return reject(limitError);
+      reject(new Error(`${entry.path} exited with ${exitSignal ?? exitCode}: ${errorOutput}`));
+    });
+  });
+}
+
+export function runWorkerTask<Result>(task: WorkerTask): Promise<Result> {
+  const profile = PROFILES[task.profile];
+  return profile.limitConcurrency(() => forkWorker<Result>(task, profile));
 }
 
 /** The child's side: runs `task` once and sends its result or its DomainError. */

@@ -147,13 +147,14 @@ it(
     expect(result.unexpectedResponses).toEqual([]);
     expect(result.acknowledgedIds.filter((id) => !eventIds.has(id))).toEqual([]);
     expect(eventIds.size - initialEventCount).toBe(result.expectedEventCount);
+    expect((await listExports()).filter(({ state }) => state !== "ready")).toEqual([]);
     expect(await verifyAllLogs(inspector.context)).toEqual([]);
     for (const url of serverUrls)
       expect((await createApiClient(url).get("/health")).status).toBe(200);
     await annotate(
       `${KILL_COUNT} kills, ${result.expectedEventCount} events, ${result.retryCount} retries, ` +
         `${deployment.inbox.listMessages().length} mails for ${result.invitedEmails.length} invitations, ` +
-        `exports: ${(await listExports()).map(({ state }) => state)}`,
+        `${(await listExports()).length} exports`,
     );
   },
 );

@@ -15,6 +15,8 @@ export type Job<Payload> = {
   name: string;
   /** Defaults to 25. Attempt n is retried after e^min(n, 10) seconds. */
   maxAttempts?: number;
+  /** For work that a user waits for: this many attempts are retried within 30 seconds instead. */
+  shortDelayAttempts?: number;
   /** A crontab schedule in UTC. One process runs each occurrence. */
   cron?: string;
   run(context: ServerContext, payload: Payload, run: JobRun): Promise<void>;
@@ -47,5 +49,20 @@ export async function enqueueJob<Payload>(
       max_attempts => ${job.maxAttempts ?? null},
       job_key => ${options.jobKey ?? null},
       job_key_mode => ${options.jobKeyMode ?? "replace"}
+    )`.execute(database);
+}
+
+/** Applies `job.shortDelayAttempts`, since graphile-worker's own delays cannot be configured. */
+export async function shortenRetryDelays(database: Database, job: AnyJob): Promise<void> {
+  if (!job.shortDelayAttempts) return;
+  const latestRunAt = sql`now() + interval '30 seconds'`;
+  await sql`
+    SELECT FROM graphile_worker.reschedule_jobs(
+      ARRAY(
+        SELECT id FROM graphile_worker.jobs
+        WHERE task_identifier = ${job.name} AND run_at > ${latestRunAt}
+          AND attempts BETWEEN 1 AND ${job.shortDelayAttempts}
+      ),
+      run_at => ${latestRunAt}
     )`.execute(database);
 }

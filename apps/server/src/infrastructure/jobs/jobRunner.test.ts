@@ -54,6 +54,25 @@ it("takes over a job that a dead runner has locked", async () => {
   expect(runs).toEqual([{ label: "first", attemptCount: 2 }]);
 });
 
+it("retries a job within 30 seconds for its `shortDelayAttempts`, and no longer", async () => {
+  const { database } = server.context;
+  const job = { ...createRecordingJob("awaited").job, shortDelayAttempts: 9 };
+  for (const attemptCount of [9, 10]) {
+    await sql`
+      SELECT graphile_worker.reschedule_jobs(ARRAY[id], attempts => ${attemptCount})
+      FROM graphile_worker.add_job(${job.name}, run_at => now() + interval '2 hours')
+    `.execute(database);
+  }
+  const dueSoon = sql<{ attempts: number }>`
+    SELECT attempts FROM graphile_worker.jobs
+    WHERE task_identifier = ${job.name} AND run_at <= now() + interval '30 seconds'`;
+
+  startRunner(job);
+
+  await waitUntil(async () => (await dueSoon.execute(database)).rows.length > 0);
+  expect((await dueSoon.execute(database)).rows).toEqual([{ attempts: 9 }]);
+});
+
 it("survives a database outage during which a job ends, and runs later jobs", async () => {
   const { context } = server;
   let hasOutageStarted = false;

@@ -5,7 +5,7 @@ import type pg from "pg";
 import type { ServerContext } from "../../context";
 import { createPool } from "../../database/connection";
 import { listLockedJobIds, recordHeartbeat, unlockJobsOfDeadRunners } from "./heartbeatRepository";
-import type { AnyJob } from "./job";
+import { shortenRetryDelays, type AnyJob } from "./job";
 
 const HEARTBEAT_INTERVAL_MS = 3_000;
 const RESTART_DELAY_MS = 1_000;
@@ -82,6 +82,7 @@ async function superviseRunner(
     try {
       await recordHeartbeat(context.database, runnerId);
       await unlockJobsOfDeadRunners(context.database);
+      for (const job of jobs) await shortenRetryDelays(context.database, job);
 
       // A connection lost while a job is fetched or completed leaves it locked and not running.
       // Locks are released per runner, so the runner is replaced.

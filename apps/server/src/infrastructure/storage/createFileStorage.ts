@@ -22,6 +22,7 @@ export async function createFileStorage(settings: StorageSettings): Promise<File
     writeFile: (key, source) => storage.writeFile(key, source).catch(throwUnavailableError),
     openFile: (key) => storage.openFile(key).catch(throwUnavailableError),
     listKeys: (keyPrefix) => storage.listKeys(keyPrefix).catch(throwUnavailableError),
+    deletePartialFiles: (time) => storage.deletePartialFiles(time).catch(throwUnavailableError),
     deleteFile: (key) => storage.deleteFile(key).catch(throwUnavailableError),
   };
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { copyFile, mkdir, open, readdir, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { FileStorage } from "./FileStorage";
 
 /** Each read is a round trip to the thread pool, and the default of 64 kB makes many of a photo. */
 const MAX_READ_BYTES = 512 * 1_024;
+const PARTIAL_FILE_SUFFIX = ".tmp";
 
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   if (error.code !== "ENOENT") throw error;
@@ -33,6 +34,16 @@ async function createDurableDirectory(directory: string): Promise<void> {
   }
 }
 
+async function deletePartialFiles(directory: string, time: Date): Promise<void> {
+  for (const entry of await readdir(directory, { withFileTypes: true })) {
+    const entryPath = path.join(directory, entry.name);
+    if (entry.isDirectory()) await deletePartialFiles(entryPath, time);
+    if (!entry.name.endsWith(PARTIAL_FILE_SUFFIX)) continue;
+    const stats = await stat(entryPath).catch(ignoreMissingFile);
+    if (stats && stats.mtime < time) await rm(entryPath, { force: true });
+  }
+}
+
 export function createDirectoryStorage(directory: string): FileStorage {
   const rootDirectory = path.resolve(directory);
 
@@ -47,12 +58,11 @@ export function createDirectoryStorage(directory: string): FileStorage {
   return {
     async writeFile(key, source) {
       const filePath = resolveKey(key);
-      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+      const temporaryPath = `${filePath}.${randomUUID()}${PARTIAL_FILE_SUFFIX}`;
       await createDurableDirectory(path.dirname(filePath));
       try {
-        if (source instanceof Uint8Array) await writeFile(temporaryPath, source, { mode: 0o600 });
-        else await copyFile(source.path, temporaryPath);
-        await syncPath(temporaryPath);
+        const content = source instanceof Uint8Array ? source : source.stream;
+        await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
         await rename(temporaryPath, filePath);
       } catch (error) {
         await rm(temporaryPath, { force: true });
@@ -84,6 +94,8 @@ export function createDirectoryStorage(directory: string): FileStorage {
         .map((entry) => directoryKey + entry.name)
         .filter((key) => key.startsWith(keyPrefix));
     },
+
+    deletePartialFiles: (time) => deletePartialFiles(rootDirectory, time),
 
     async deleteFile(key) {
       const filePath = resolveKey(key);

@@ -2,27 +2,28 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { PassThrough, Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { waitUntil } from "../../../test/waitUntil";
 import { createFileStorage, type StorageSettings } from "./createFileStorage";
-import type { FileStorage } from "./FileStorage";
+import type { FileStorage, OpenedFile } from "./FileStorage";
 
 type StorageFixture = { settings: StorageSettings; failingSettings: StorageSettings };
 
 const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "hazroom-storage-"));
 afterAll(() => rm(temporaryDirectory, { recursive: true }));
 
-async function createLocalFile(bytes: Buffer): Promise<{ path: string }> {
-  const filePath = path.join(temporaryDirectory, randomUUID());
-  await writeFile(filePath, bytes);
-  return { path: filePath };
+function createSource(bytes: Buffer): OpenedFile {
+  return { stream: Readable.from(bytes), byteCount: bytes.length };
 }
 
 async function createDirectoryFixture(): Promise<StorageFixture> {
-  const regularFile = await createLocalFile(Buffer.alloc(0));
+  const regularFilePath = path.join(temporaryDirectory, randomUUID());
+  await writeFile(regularFilePath, "");
   return {
     settings: { kind: "directory", directory: path.join(temporaryDirectory, "data", "files") },
-    failingSettings: { kind: "directory", directory: regularFile.path },
+    failingSettings: { kind: "directory", directory: regularFilePath },
   };
 }
 
@@ -65,12 +66,12 @@ describe.each(storageCases)("$kind file storage", ({ createFixture }) => {
     return bytes;
   }
 
-  it("returns the bytes written from memory and from a file", async () => {
+  it("returns the bytes written from memory and from a stream", async () => {
     const smallBytes = randomBytes(1_000);
     const largeBytes = randomBytes(12_000_000);
 
     await storage.writeFile("studies/a/small.jpg", smallBytes);
-    await storage.writeFile("studies/a/large.zip", await createLocalFile(largeBytes));
+    await storage.writeFile("studies/a/large.zip", createSource(largeBytes));
 
     expect(await readBytes("studies/a/small.jpg")).toEqual(smallBytes);
     expect((await readBytes("studies/a/large.zip"))?.equals(largeBytes)).toBe(true);
@@ -108,7 +109,11 @@ describe.each(storageCases)("$kind file storage", ({ createFixture }) => {
   });
 
   it("leaves nothing behind when the source cannot be read", async () => {
-    const source = { path: path.join(temporaryDirectory, "missing") };
+    function* generateChunks() {
+      yield Buffer.alloc(500);
+      throw new Error("read failed");
+    }
+    const source = { stream: Readable.from(generateChunks()), byteCount: 1_000 };
 
     await expect(storage.writeFile("studies/e/file.jpg", source)).rejects.toThrow();
 
@@ -123,7 +128,7 @@ describe.each(storageCases)("$kind file storage", ({ createFixture }) => {
     await expect(failingStorage.listKeys(key)).rejects.toMatchObject(expectedError);
     await expect(failingStorage.deleteFile(key)).rejects.toMatchObject(expectedError);
     await expect(
-      failingStorage.writeFile(key, await createLocalFile(randomBytes(1_000_000))),
+      failingStorage.writeFile(key, createSource(randomBytes(1_000_000))),
     ).rejects.toMatchObject(expectedError);
   });
 });
@@ -134,4 +139,21 @@ it("refuses a key outside the storage directory", async () => {
   await expect(storage.writeFile("../outside.jpg", Buffer.from("image"))).rejects.toMatchObject({
     cause: { message: expect.stringContaining("outside the storage directory") },
   });
+});
+
+it("deletes the partial file of a write that stopped, and no other file", async () => {
+  const storage = await createFileStorage((await createDirectoryFixture()).settings);
+  const listKeys = () => storage.listKeys("studies/f/");
+  await storage.writeFile("studies/f/complete.jpg", Buffer.from("image"));
+  const stream = new PassThrough();
+  const stalledWrite = storage.writeFile("studies/f/partial.jpg", { stream, byteCount: 5 });
+  await waitUntil(async () => (await listKeys()).length === 2);
+
+  await storage.deletePartialFiles(new Date(Date.now() - 3_600_000));
+  expect(await listKeys()).toHaveLength(2);
+
+  await storage.deletePartialFiles(new Date(Date.now() + 3_600_000));
+  expect(await listKeys()).toEqual(["studies/f/complete.jpg"]);
+  stream.end("image");
+  await expect(stalledWrite).rejects.toMatchObject({ code: "unavailable" });
 });

@@ -1,5 +1,3 @@
-import { createReadStream } from "node:fs";
-import { stat } from "node:fs/promises";
 import type { Readable } from "node:stream";
 import {
   DeleteObjectCommand,
@@ -46,15 +44,12 @@ export function createS3Storage(settings: S3Settings): FileStorage {
         await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: source }));
         return;
       }
-      const { size } = await stat(source.path);
-      const stream = createReadStream(source.path);
-      try {
-        await client.send(
-          new PutObjectCommand({ Bucket: bucket, Key: key, Body: stream, ContentLength: size }),
-        );
-      } finally {
-        stream.destroy();
-      }
+      const { stream, byteCount } = source;
+      const input = { Bucket: bucket, Key: key, Body: stream, ContentLength: byteCount };
+      // The SDK does not listen for a body's errors.
+      const controller = new AbortController();
+      stream.on("error", (error) => controller.abort(error));
+      await client.send(new PutObjectCommand(input), { abortSignal: controller.signal });
     },
 
     async openFile(key) {
@@ -75,6 +70,9 @@ export function createS3Storage(settings: S3Settings): FileStorage {
       }
       return keys;
     },
+
+    // An interrupted PutObject stores nothing.
+    deletePartialFiles: () => Promise.resolve(),
 
     async deleteFile(key) {
       await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));

@@ -1,15 +1,9 @@
-import { createHash, randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
-import { rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { pipeline } from "node:stream/promises";
-import type { MultipartFile } from "@fastify/multipart";
+import type { FileHandle } from "node:fs/promises";
+import type { Readable } from "node:stream";
 import { createValidationError, DomainError } from "@hazroom/domain/errors";
 import type { FastifyRequest } from "fastify";
-
-/** A temporary file, which is deleted when the reply is sent. */
-export type UploadedFile = { path: string; filename: string; byteCount: number; sha256: string };
+import { watchByteCount } from "../../http/requestBody";
+import { openTemporaryFile } from "../temporaryFile";
 
 type UploadHooks = {
   preValidation: (request: FastifyRequest) => Promise<void>;
@@ -22,43 +16,35 @@ const MAX_FIELD_BYTES = 16_000;
 const MAX_OVERHEAD_BYTES = 2 * MAX_FIELD_COUNT * MAX_FIELD_BYTES;
 const WRITE_BUFFER_BYTES = 256 * 1024;
 
-const uploadedFiles = new WeakMap<FastifyRequest, UploadedFile>();
+const uploadedFiles = new WeakMap<FastifyRequest, FileHandle>();
 
 function createSizeError(maxFileBytes: number): DomainError {
-  return new DomainError("payload_too_large", `file exceeds the limit of ${maxFileBytes} bytes`);
+  return new DomainError("payload_too_large", `upload exceeds the limit of ${maxFileBytes} bytes`);
 }
 
-async function saveFilePart(part: MultipartFile, maxFileBytes: number): Promise<UploadedFile> {
-  const filePath = path.join(tmpdir(), `hazroom-upload-${randomUUID()}`);
-  const hash = createHash("sha256");
+/** A fault of the server, such as a full disk, must not tell a device that its file is invalid. */
+function isParserError(error: Error): boolean {
+  return ["Error", "FastifyError"].includes(error.name) && !("syscall" in error);
+}
+
+async function saveFilePart(
+  content: Readable,
+  file: FileHandle,
+  maxFileBytes: number,
+): Promise<void> {
   let byteCount = 0;
-
-  async function* hashChunks(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
-    for await (const chunk of chunks) {
-      byteCount += chunk.length;
-      if (byteCount > maxFileBytes) throw createSizeError(maxFileBytes);
-      hash.update(chunk);
-      yield chunk;
-    }
+  for await (const chunk of content as AsyncIterable<Buffer>) {
+    byteCount += chunk.length;
+    if (byteCount > maxFileBytes) throw createSizeError(maxFileBytes);
+    await file.appendFile(chunk);
   }
-
-  const output = createWriteStream(filePath, {
-    flags: "wx",
-    mode: 0o600,
-    highWaterMark: WRITE_BUFFER_BYTES,
-  });
-  try {
-    await pipeline(part.file, hashChunks, output);
-  } catch (error) {
-    // The stream may still be creating the file.
-    if (!output.closed) await new Promise<void>((resolve) => output.once("close", resolve));
-    await rm(filePath, { force: true });
-    throw error;
-  }
-  return { path: filePath, filename: part.filename, byteCount, sha256: hash.digest("hex") };
 }
 
-async function readParts(request: FastifyRequest, maxFileBytes: number): Promise<object> {
+async function readParts(
+  request: FastifyRequest,
+  file: FileHandle,
+  maxFileBytes: number,
+): Promise<object> {
   const fields = new Map<string, unknown>();
   // The parser truncates at `fileSize`; the extra byte lets saveFilePart see the excess at once.
   const limits = {
@@ -67,7 +53,7 @@ async function readParts(request: FastifyRequest, maxFileBytes: number): Promise
     fields: MAX_FIELD_COUNT,
     fieldSize: MAX_FIELD_BYTES,
   };
-  for await (const part of request.parts({ limits })) {
+  for await (const part of request.parts({ limits, fileHwm: WRITE_BUFFER_BYTES })) {
     const rejectPart = (message: string): never => {
       throw createValidationError({ path: part.fieldname, message });
     };
@@ -77,7 +63,7 @@ async function readParts(request: FastifyRequest, maxFileBytes: number): Promise
     }
 
     if (part.type === "file") {
-      uploadedFiles.set(request, await saveFilePart(part, maxFileBytes));
+      await saveFilePart(part.file, file, maxFileBytes);
       fields.set(part.fieldname, part.mimetype);
     } else if (part.valueTruncated) {
       rejectPart(`must have at most ${MAX_FIELD_BYTES} bytes`);
@@ -86,6 +72,15 @@ async function readParts(request: FastifyRequest, maxFileBytes: number): Promise
     }
   }
   return Object.fromEntries(fields);
+}
+
+/** The parser alone skips any amount of preamble, epilogue, part header or overlong field. */
+function rejectOversizedBody(request: FastifyRequest, maxFileBytes: number): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    watchByteCount(request.raw, maxFileBytes + MAX_OVERHEAD_BYTES, () =>
+      reject(createSizeError(maxFileBytes)),
+    );
+  });
 }
 
 /**
@@ -101,26 +96,31 @@ export function createUploadHooks(maxFileBytes: number): UploadHooks {
       if (Number(request.headers["content-length"]) > maxFileBytes + MAX_OVERHEAD_BYTES) {
         throw createSizeError(maxFileBytes);
       }
+      const file = await openTemporaryFile();
+      uploadedFiles.set(request, file);
       try {
-        request.body = await readParts(request, maxFileBytes);
+        // The parser would wait forever for a request that closed before it began to listen.
+        if (request.raw.destroyed)
+          throw new Error("the connection closed before the body was read");
+        request.body = await Promise.race([
+          readParts(request, file, maxFileBytes),
+          rejectOversizedBody(request, maxFileBytes),
+        ]);
       } catch (error) {
-        // Discarding the rest of the body lets a client that is still sending read the refusal.
-        request.raw.unpipe().resume();
-        const isParserError =
-          error instanceof Error && !(error instanceof DomainError) && !("syscall" in error);
-        throw isParserError ? createValidationError({ path: "", message: error.message }) : error;
+        if (!isParserError(error as Error)) throw error;
+        throw createValidationError({ path: "", message: (error as Error).message });
       }
     },
 
     async onSend(request) {
-      const file = uploadedFiles.get(request);
-      if (file !== undefined) await rm(file.path, { force: true });
+      await uploadedFiles.get(request)?.close();
     },
   };
 }
 
-export function getUploadedFile(request: FastifyRequest): UploadedFile {
+/** Returns the temporary file that holds the `file` part. It closes when the reply is sent. */
+export function getUploadedFile(request: FastifyRequest): FileHandle {
   const file = uploadedFiles.get(request);
-  if (file === undefined) throw createValidationError({ path: "file", message: "is required" });
+  if (file === undefined) throw new Error("the route does not use createUploadHooks");
   return file;
 }

@@ -1,7 +1,4 @@
-import { hash, randomUUID } from "node:crypto";
-import { rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { hash } from "node:crypto";
 import { crc32 } from "node:zlib";
 import sharp from "sharp";
 import { expect, it } from "vitest";
@@ -12,11 +9,8 @@ import type { DrawingImage } from "./drawingImage";
 const PNG = await createImage(600, 400).png({ compressionLevel: 0 }).toBuffer();
 const JPEG = await createImage(600, 400).jpeg().toBuffer();
 
-async function convertBytes(bytes: Buffer, pageNumber: number | null = null) {
-  const path = join(tmpdir(), `hazroom-test-${randomUUID()}`);
-  await writeFile(path, bytes);
-  return convertDrawing({ path, pageNumber }).finally(() => rm(path));
-}
+const convertBytes = (bytes: Buffer, pageNumber: number | null = null) =>
+  convertDrawing(bytes, pageNumber);
 
 /** Returns the darkest grey level in a 30 px square. */
 async function getDarkestLevel({ bytes }: DrawingImage, left: number, top: number) {

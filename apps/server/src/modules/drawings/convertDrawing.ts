@@ -1,9 +1,8 @@
 import { hash } from "node:crypto";
-import { readFile } from "node:fs/promises";
 import { DomainError } from "@hazroom/domain/errors";
 import { MAX_DRAWING_PIXELS } from "@hazroom/domain/limits";
 import sharp from "sharp";
-import type { ConvertedDrawing, DrawingImage, DrawingSource } from "./drawingImage";
+import type { ConvertedDrawing, DrawingImage } from "./drawingImage";
 
 /** The largest texture that common tablet GPUs can display. */
 const MAX_EDGE_PIXELS = 8_192;
@@ -11,12 +10,14 @@ const JPEG_QUALITY = 92;
 /** A PDF's header may follow other bytes. */
 const SIGNATURE_SEARCH_BYTES = 1_024;
 
-/** Turns an uploaded PNG, JPEG or PDF, recognised by its content, into the image to be served. */
-export async function convertDrawing({
-  path,
-  pageNumber,
-}: DrawingSource): Promise<ConvertedDrawing> {
-  const bytes = await readFile(path);
+/**
+ * Turns an uploaded PNG, JPEG or PDF, recognised by its content, into the image to be served.
+ * `pageNumber` counts from 1 and applies to a PDF.
+ */
+export async function convertDrawing(
+  bytes: Buffer,
+  pageNumber: number | null,
+): Promise<ConvertedDrawing> {
   const mediaType = detectMediaType(bytes);
   const renderer = mediaType === "application/pdf" ? await import("./renderPdfPage") : null;
   try {

@@ -30,13 +30,12 @@ export function registerDrawingRoutes(server: ApiServer, context: ServerContext)
     },
     async (request, reply) => {
       const { params, body } = request;
-      const { path } = getUploadedFile(request);
       const { record, isReplay } = await addDrawing(
         context,
         getActor(request),
         params.id,
         body,
-        path,
+        getUploadedFile(request),
       );
       return reply.code(isReplay ? 200 : 201).send(record);
     },

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { FileHandle } from "node:fs/promises";
 import { DomainError } from "@hazroom/domain/errors";
 import type { Drawing } from "@hazroom/domain/schemas/suggestion";
 import type { DrawingFields } from "@hazroom/domain/schemas/suggestionRequests";
@@ -9,14 +10,14 @@ import type { ApiKeyActor, MemberActor } from "../access/actor";
 import { assertStudyPermission } from "../access/studyPermissions";
 import { getRecord } from "../records/repository";
 import { type StudyWrite, writeStudy } from "../write-path/writeStudy";
-import type { ConvertedDrawing, DrawingSource } from "./drawingImage";
+import type { ConvertedDrawing } from "./drawingImage";
 
 export async function addDrawing(
   context: ServerContext,
   actor: MemberActor | ApiKeyActor,
   studyId: string,
   { id, reference, revision, title, page }: DrawingFields,
-  uploadPath: string,
+  file: FileHandle,
 ): Promise<{ record: Drawing; isReplay: boolean }> {
   /** Returns the drawing of an earlier request with this `id`, or checks that one may be added. */
   const findReplayOrAuthorize = async (write: StudyWrite): Promise<Drawing | null> => {
@@ -31,10 +32,7 @@ export async function addDrawing(
 
   // Conversion takes seconds, so the log is locked before and after it, and not during it.
   const earlierDrawing = await writeStudy(context, { studyId, actor }, findReplayOrAuthorize);
-  const { bytes, ...image } = await convertInWorker({
-    path: uploadPath,
-    pageNumber: page === undefined ? null : Number(page),
-  });
+  const { bytes, ...image } = await convertInWorker(file, page === undefined ? null : Number(page));
   const extension = image.mediaType === "image/png" ? "png" : "jpg";
   const storageKey = `studies/${studyId}/drawings/${image.sha256}.${extension}`;
   if (earlierDrawing === null) await context.fileStorage.writeFile(storageKey, bytes);
@@ -68,10 +66,12 @@ export function getDrawing(context: ServerContext, studyId: string, id: string):
   return getRecord(context.database, "drawing", studyId, id);
 }
 
-function convertInWorker(source: DrawingSource): Promise<ConvertedDrawing> {
+function convertInWorker(file: FileHandle, pageNumber: number | null): Promise<ConvertedDrawing> {
   return runWorkerTask({
     entry: resolveWorkerEntry(import.meta.url, "convertDrawing.worker"),
-    input: source,
+    profile: "parser",
+    input: { pageNumber },
+    file,
     limitError: new DomainError("invalid_image", "file needs too much memory or time to render"),
   });
 }

@@ -1,20 +1,18 @@
 import { createHash } from "node:crypto";
-import { createReadStream, createWriteStream } from "node:fs";
-import type { Writable } from "node:stream";
-import { finished, pipeline } from "node:stream/promises";
+import type { WriteStream } from "node:fs";
+import { PassThrough, type Writable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import type { ExportFormat } from "@hazroom/domain/schemas/export";
-import type { ServerContext } from "../../context";
+import type { ReadContext } from "../../createReadContext";
 import { readSnapshot } from "../../database/connection";
 import { loadReportData, type ReportRequest } from "./reportData";
 
 export type RenderRequest = ReportRequest & { format: ExportFormat };
 export type RenderedFile = { sha256: string; byteCount: number; snapshotSequence: number };
 
-type RenderContext = Pick<ServerContext, "database" | "fileStorage" | "auditKeys">;
-
 /** Writes the export to `output`, and returns the log size of the one snapshot that it read. */
 async function writeExport(
-  context: RenderContext,
+  context: ReadContext,
   request: RenderRequest,
   output: Writable,
 ): Promise<number> {
@@ -47,18 +45,17 @@ async function writeExport(
   return data.sequence;
 }
 
-/** Renders an export into a new file at `outputPath`. */
+/** Renders an export into `file`, and closes it. */
 export async function renderExport(
-  context: RenderContext,
+  context: ReadContext,
   request: RenderRequest,
-  outputPath: string,
+  file: WriteStream,
 ): Promise<RenderedFile> {
-  const output = createWriteStream(outputPath, { flags: "wx", mode: 0o600 });
-  const [snapshotSequence] = await Promise.all([
-    writeExport(context, request, output),
-    finished(output),
-  ]);
   const hash = createHash("sha256");
-  await pipeline(createReadStream(outputPath), hash);
-  return { sha256: hash.digest("hex"), byteCount: output.bytesWritten, snapshotSequence };
+  const output = new PassThrough().on("data", (chunk: Buffer) => hash.update(chunk));
+  const [, snapshotSequence] = await Promise.all([
+    pipeline(output, file),
+    writeExport(context, request, output),
+  ]);
+  return { sha256: hash.digest("hex"), byteCount: file.bytesWritten, snapshotSequence };
 }

@@ -1,25 +1,14 @@
-import { once } from "node:events";
-import { rmSync } from "node:fs";
-import { constants, setPriority } from "node:os";
-import path from "node:path";
-import { createDatabase } from "../../database/connection";
-import { createAuditKeys } from "../../infrastructure/auditCrypto";
-import { createFileStorage } from "../../infrastructure/storage/createFileStorage";
-import { renderExport } from "./renderExport";
-import type { RenderTask } from "./renderProcess";
+import { createWriteStream } from "node:fs";
+import { createReadContext } from "../../createReadContext";
+import { rethrowDatabaseError } from "../../database/errors";
+import { serveWorkerTask, WORKER_FILE } from "../../infrastructure/workerTask";
+import type { Settings } from "../../settings";
+import { renderExport, type RenderRequest } from "./renderExport";
 
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
-const [{ settings, request, outputPath }] = (await once(process, "message")) as [RenderTask];
+type RenderTask = { settings: Settings; request: RenderRequest };
 
-// The channel closes early only if the server was killed, which leaves the cleanup to this process.
-process.once("disconnect", () => {
-  rmSync(path.dirname(outputPath), { recursive: true, force: true });
-  process.exit(1);
+await serveWorkerTask(async ({ settings, request }: RenderTask) => {
+  const context = await createReadContext(settings);
+  const output = createWriteStream("", WORKER_FILE);
+  return renderExport(context, request, output).catch(rethrowDatabaseError);
 });
-
-const context = {
-  database: createDatabase(settings.databaseUrl, { size: 1 }),
-  fileStorage: await createFileStorage(settings.storage),
-  auditKeys: createAuditKeys(settings.auditSigningKey, settings.auditRetiredVerifierKeys),
-};
-process.send?.(await renderExport(context, request, outputPath), () => process.exit());

@@ -1,9 +1,11 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
+import { DomainError } from "@hazroom/domain/errors";
 import type { ExportRecord } from "@hazroom/domain/schemas/export";
 import type { ServerContext } from "../../context";
+import { isDatabaseUnavailable } from "../../database/errors";
 import { enqueueJob, type Job } from "../../infrastructure/jobs/job";
+import { openTemporaryFile } from "../../infrastructure/temporaryFile";
+import { resolveWorkerEntry } from "../../infrastructure/workerEntry";
+import { runWorkerTask } from "../../infrastructure/workerTask";
 import { getRecord } from "../records/repository";
 import { writeStudy } from "../write-path/writeStudy";
 import {
@@ -13,11 +15,13 @@ import {
   type ExportReference,
 } from "./exportFiles";
 import type { RenderedFile } from "./renderExport";
-import { renderInChildProcess } from "./renderProcess";
 import { hasRedactionAfter } from "./repository";
 
-/** After this many attempts the export fails. The job retries until that failure is recorded. */
+/** From this attempt on, an error other than an interruption makes the export fail. */
 const MAX_RENDER_ATTEMPTS = 4;
+/** Outlasts about ten minutes of outages and kills. The job then retries to record the failure. */
+const MAX_INTERRUPTED_ATTEMPTS = 22;
+const COPY_BUFFER_BYTES = 512 * 1_024;
 
 type StoredFile = RenderedFile & { fileKey: string };
 
@@ -26,19 +30,27 @@ async function renderToStorage(
   record: ExportRecord,
   signal: AbortSignal,
 ): Promise<StoredFile> {
-  const directory = await mkdtemp(path.join(tmpdir(), "hazroom-export-"));
+  const file = await openTemporaryFile();
   try {
-    const outputPath = path.join(directory, "export");
-    const file = await renderInChildProcess(
-      { settings: context.settings, request: record, outputPath },
+    const rendered = await runWorkerTask<RenderedFile>({
+      entry: resolveWorkerEntry(import.meta.url, "renderExport.worker"),
+      profile: "job",
+      input: { settings: context.settings, request: record },
+      file,
       signal,
-    );
-    const fileKey = `${getExportKeyPrefix({ studyId: record.studyId, exportId: record.id })}${file.sha256}.${FILE_TYPES[record.format].extension}`;
-    await context.fileStorage.writeFile(fileKey, { path: outputPath });
-    return { ...file, fileKey };
+    });
+    const keyPrefix = getExportKeyPrefix({ studyId: record.studyId, exportId: record.id });
+    const fileKey = `${keyPrefix}${rendered.sha256}.${FILE_TYPES[record.format].extension}`;
+    const stream = file.createReadStream({ start: 0, highWaterMark: COPY_BUFFER_BYTES });
+    await context.fileStorage.writeFile(fileKey, { stream, byteCount: rendered.byteCount });
+    return { ...rendered, fileKey };
   } finally {
-    await rm(directory, { recursive: true, force: true });
+    await file.close();
   }
+}
+
+function isOutage(error: Error): boolean {
+  return error instanceof DomainError ? error.code === "unavailable" : isDatabaseUnavailable(error);
 }
 
 /** Records the export as ready, or as failed when `file` is null, under its requester. */
@@ -75,14 +87,17 @@ function endExport(
 
 export const RENDER_EXPORT_JOB: Job<ExportReference> = {
   name: "render_export",
+  maxAttempts: 35,
+  shortDelayAttempts: MAX_INTERRUPTED_ATTEMPTS,
   async run(context, { studyId, exportId }, { attemptCount, signal }) {
     const record = await getRecord(context.database, "export", studyId, exportId);
     if (record.state !== "requested") return;
-    if (attemptCount > MAX_RENDER_ATTEMPTS) return endExport(context, record, null);
+    if (attemptCount > MAX_INTERRUPTED_ATTEMPTS) return endExport(context, record, null);
     try {
       await endExport(context, record, await renderToStorage(context, record, signal));
     } catch (error) {
-      if (attemptCount < MAX_RENDER_ATTEMPTS) throw error;
+      const isInterrupted = signal.aborted || isOutage(error as Error);
+      if (isInterrupted || attemptCount < MAX_RENDER_ATTEMPTS) throw error;
       context.logger.error({ err: error, exportId }, "export failed");
       await endExport(context, record, null);
     }

@@ -1,37 +1,26 @@
 import { DomainError } from "@hazroom/domain/errors";
 import { MAX_PHOTO_EDGE_PIXELS } from "@hazroom/domain/limits";
-import { open } from "node:fs/promises";
 
 type DecodedPhoto = { width: number; height: number; thumbnail: Buffer };
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMBNAIL_EDGE_PIXELS = 640;
 
-async function hasJpegSignature(filePath: string): Promise<boolean> {
-  const handle = await open(filePath);
-  try {
-    const { buffer } = await handle.read(Buffer.alloc(JPEG_SIGNATURE.length));
-    return buffer.equals(JPEG_SIGNATURE);
-  } finally {
-    await handle.close();
-  }
-}
-
 function throwInvalidImageError(): never {
   throw new DomainError("invalid_image", "file is a truncated or corrupt JPEG");
 }
 
 /** Checks that the file is a complete JPEG within the size limit, and makes its thumbnail. */
-export async function decodePhoto(filePath: string): Promise<DecodedPhoto> {
+export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
   // Checked first, so that no other format's decoder ever sees an upload.
-  if (!(await hasJpegSignature(filePath))) {
+  if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new DomainError("unsupported_media_type", "file must be a JPEG");
   }
 
   const { default: sharp } = await import("sharp");
-  // Each file is read once, so libvips's cache would only hold memory and deleted files.
+  // Each file is read once, so libvips's cache would only hold memory.
   sharp.cache(false);
-  const image = sharp(filePath, { failOn: "warning", autoOrient: true, limitInputPixels: false });
+  const image = sharp(bytes, { failOn: "warning", autoOrient: true, limitInputPixels: false });
   const { width, height } = (await image.metadata().catch(throwInvalidImageError)).autoOrient;
   if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
     throw new DomainError(

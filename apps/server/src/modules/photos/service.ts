@@ -1,9 +1,10 @@
 import { hash, randomBytes, randomUUID } from "node:crypto";
+import type { FileHandle } from "node:fs/promises";
 import { createIdConflictError, DomainError } from "@hazroom/domain/errors";
 import type { Photo, RedactPhotoBody, UploadPhotoBody } from "@hazroom/domain/schemas/photo";
 import type { ServerContext } from "../../context";
 import { enqueueJob } from "../../infrastructure/jobs/job";
-import type { UploadedFile } from "../../infrastructure/uploads/multipart";
+import { readTemporaryFile } from "../../infrastructure/temporaryFile";
 import type { MemberActor } from "../access/actor";
 import { eraseExportsContainingPhoto } from "../exports/erasure";
 import { findRecord, getRecord } from "../records/repository";
@@ -47,7 +48,7 @@ export async function uploadPhoto(
   member: MemberActor,
   studyId: string,
   fields: UploadPhotoBody,
-  file: UploadedFile,
+  file: FileHandle,
 ): Promise<UploadResult> {
   const { fileStorage } = context;
   const { id = randomUUID(), sha256 } = fields;
@@ -55,17 +56,19 @@ export async function uploadPhoto(
   const existingPhoto = await findRecord(context.database, "photo", studyId, id);
   if (existingPhoto !== null) return resolveReplay(existingPhoto, member, sha256);
 
-  if (file.sha256 !== sha256) {
-    throw new DomainError("checksum_mismatch", `file has SHA-256 ${file.sha256}, not ${sha256}`);
+  const bytes = await readTemporaryFile(file);
+  const actualSha256 = hash("sha256", bytes);
+  if (actualSha256 !== sha256) {
+    throw new DomainError("checksum_mismatch", `file has SHA-256 ${actualSha256}, not ${sha256}`);
   }
-  const { width, height, thumbnail } = await decodePhoto(file.path);
+  const { width, height, thumbnail } = await decodePhoto(bytes);
   const storageKey = getPhotoKey(studyId, id, randomBytes(8).toString("hex"));
   const thumbnailKey = getThumbnailKey(storageKey);
   const deleteFiles = (): Promise<unknown> =>
     Promise.allSettled([storageKey, thumbnailKey].map(fileStorage.deleteFile));
 
   const fileWrites = [
-    fileStorage.writeFile(storageKey, file),
+    fileStorage.writeFile(storageKey, bytes),
     fileStorage.writeFile(thumbnailKey, thumbnail),
   ];
   await Promise.all(fileWrites).catch(async (error: unknown) => {
@@ -85,7 +88,7 @@ export async function uploadPhoto(
     thumbnailSha256: hash("sha256", thumbnail),
     width,
     height,
-    byteCount: file.byteCount,
+    byteCount: bytes.length,
     caption: fields.caption ?? null,
     node: fields.node ?? null,
     equipmentTag: fields.equipmentTag ?? null,

@@ -1,5 +1,5 @@
-import { readFile } from "node:fs/promises";
-import { serveWorkerTask } from "../../infrastructure/workerTask";
+import { readTemporaryFile } from "../../infrastructure/temporaryFile";
+import { serveWorkerTask, WORKER_FILE } from "../../infrastructure/workerTask";
 import { parseImportFile } from "./parser/parseImportFile";
 
-await serveWorkerTask(async ({ path }: { path: string }) => parseImportFile(await readFile(path)));
+await serveWorkerTask(async () => parseImportFile(await readTemporaryFile(WORKER_FILE)));

@@ -1,8 +1,8 @@
-import { readFile } from "node:fs/promises";
+import type { FileHandle } from "node:fs/promises";
 import { DomainError } from "@hazroom/domain/errors";
 import type { ImportResult, SuggestionSource } from "@hazroom/domain/schemas/suggestionRequests";
 import type { ServerContext } from "../../context";
-import type { UploadedFile } from "../../infrastructure/uploads/multipart";
+import { readTemporaryFile } from "../../infrastructure/temporaryFile";
 import { resolveWorkerEntry } from "../../infrastructure/workerEntry";
 import { runWorkerTask } from "../../infrastructure/workerTask";
 import type { ApiKeyActor, MemberActor } from "../access/actor";
@@ -12,7 +12,7 @@ import { ingestSuggestions } from "../suggestions/ingestionService";
 import { createImportError, createIssue } from "./parser/issues";
 import { isZipArchive, type ParsedImport, parseImportFile } from "./parser/parseImportFile";
 
-type ImportRequest = SuggestionSource & { file: UploadedFile; isDryRun: boolean };
+type ImportRequest = SuggestionSource & { file: FileHandle; isDryRun: boolean };
 
 /** Text of this size parses in less time than a child process takes to start. */
 const MAX_INLINE_BYTES = 32_000;
@@ -43,14 +43,16 @@ export async function importSuggestions(
   return { ...(await ingestSuggestions(context, ingestion, createDrawingError)), ignoredColumns };
 }
 
-async function parseUpload({ path, byteCount }: UploadedFile): Promise<ParsedImport> {
-  if (byteCount <= MAX_INLINE_BYTES) {
-    const bytes = await readFile(path);
+async function parseUpload(file: FileHandle): Promise<ParsedImport> {
+  if ((await file.stat()).size <= MAX_INLINE_BYTES) {
+    const bytes = await readTemporaryFile(file);
     if (!isZipArchive(bytes)) return parseImportFile(bytes);
   }
   return runWorkerTask({
     entry: resolveWorkerEntry(import.meta.url, "parseImport.worker"),
-    input: { path },
+    profile: "parser",
+    input: {},
+    file,
     limitError: new DomainError("payload_too_large", "file needs too much memory or time to parse"),
   });
 }

@@ -25,6 +25,7 @@ export async function ingestSuggestions(
   if (batch.suggestions.length <= MAX_INLINE_ITEMS) return storeSuggestions(context, ingestion);
   return runWorkerTask({
     entry: resolveWorkerEntry(import.meta.url, "storeSuggestions.worker"),
+    profile: "request",
     input: { settings: context.settings, time: context.now(), ingestion },
     limitError: new DomainError("unavailable", "batch was not confirmed in time; retrying is safe"),
   });
