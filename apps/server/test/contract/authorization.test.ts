@@ -3,7 +3,6 @@ import { beforeAll, describe, expect, it } from "vitest";
 import { createParkMutation, listEvents } from "../fixtures";
 import { createMarkMutation } from "../registerFixtures";
 import { acceptSuggestion, postSuggestions } from "../suggestions/reviewFixtures";
-import { useTestServer } from "../testServer";
 import { verifyAllLogs } from "../verifyAllLogs";
 import {
   createAccessFixture,
@@ -13,10 +12,11 @@ import {
   type Role,
 } from "./accessFixture";
 import { createMutationRequest, MUTATION_CASES, MUTATIONS_OPERATION } from "./mutationCases";
-import { callOperation, countAllEvents, fetchOperations, getOutcome } from "./operations";
+import { callOperation, countAllEvents, getOutcome, listPublishedOperations } from "./operations";
+import { useContractServer } from "./registeredRoutes";
 import { ROUTE_CASES, type RouteCase } from "./routeCases";
 
-const server = useTestServer({ environment: { JOB_CONCURRENCY: "0" } });
+const { server, routes } = useContractServer();
 let fixture: AccessFixture;
 beforeAll(async () => void (fixture = await createAccessFixture(server)));
 
@@ -35,9 +35,13 @@ async function expectStatedOutcomes(operationName: string, routeCase: RouteCase)
   for (const role of ROLES) {
     const request = (await routeCase.createRequest?.(caseFixture)) ?? {};
     const eventCount = await countAllEvents(server);
-    outcomes[role] = getOutcome(
-      await callOperation(caseFixture.callers[role], operationName, request),
-    );
+    const response = await callOperation(caseFixture.callers[role], operationName, request);
+    outcomes[role] = getOutcome(response);
+    if (operationName.startsWith("GET ")) {
+      const headName = operationName.replace("GET", "HEAD");
+      const { status } = await callOperation(caseFixture.callers[role], headName, request);
+      expect(status, `${headName} as ${role}`).toBe(response.status);
+    }
     if (outcomes[role] !== "allowed") expect(await countAllEvents(server)).toBe(eventCount);
   }
 
@@ -46,10 +50,17 @@ async function expectStatedOutcomes(operationName: string, routeCase: RouteCase)
   );
 }
 
-it("states who may call every route of the OpenAPI document", async () => {
-  expect(Object.keys(ROUTE_CASES).sort()).toEqual(
-    Object.keys(await fetchOperations(server)).sort(),
-  );
+it("states who may call every route that the server registers", () => {
+  // The case of a GET route covers its HEAD route too.
+  const names = Object.keys(routes).map((name) => name.replace(/^HEAD/, "GET"));
+
+  expect(new Set(Object.keys(ROUTE_CASES))).toEqual(new Set(names));
+});
+
+it("publishes every route that is not hidden", async () => {
+  const names = Object.keys(routes).filter((name) => routes[name]?.isPublished);
+
+  expect(new Set(await listPublishedOperations(server))).toEqual(new Set(names));
 });
 
 it.each(Object.entries(ROUTE_CASES))("admits only the stated roles to %s", expectStatedOutcomes);
@@ -185,8 +196,8 @@ describe.each(["the same", "another"])("ids of another study in %s workspace", (
 
   it("are refused as the id of a new record, on every route that takes one", async () => {
     const outcomes: Record<string, string> = {};
-    for (const [name, { requestBody }] of Object.entries(await fetchOperations(server))) {
-      if (!Object.values(requestBody?.content ?? {})[0]?.schema.properties?.id) continue;
+    for (const [name, { body, form }] of Object.entries(routes)) {
+      if (!(body ?? form)?.properties?.id) continue;
       const request = await ROUTE_CASES[name]!.createRequest!(fixture);
       Object.assign(request.form ?? request.body!, { id: other.questionId });
       outcomes[name] = getOutcome(await callOperation(fixture.founder, name, request));

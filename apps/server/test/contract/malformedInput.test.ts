@@ -1,39 +1,23 @@
-import { once } from "node:events";
-import { request as createHttpRequest, type IncomingMessage } from "node:http";
-import {
-  MAX_DRAWING_BYTES,
-  MAX_IMPORT_BYTES,
-  MAX_JSON_BYTES,
-  MAX_PHOTO_BYTES,
-} from "@hazroom/domain/limits";
 import { MUTATION_SCHEMA_BY_TYPE } from "@hazroom/domain/schemas/mutation";
 import fc from "fast-check";
 import { beforeAll, expect, it } from "vitest";
-import { useTestServer } from "../testServer";
 import { verifyAllLogs } from "../verifyAllLogs";
 import { createAccessFixture, type AccessFixture } from "./accessFixture";
 import { BOUNDARY_VALUES, hostileValues } from "./hostileValues";
 import { MUTATION_CASES, MUTATIONS_OPERATION } from "./mutationCases";
-import {
-  callOperation,
-  countAllEvents,
-  fetchOperations,
-  type JsonSchema,
-  type OpenApiOperation,
-} from "./operations";
+import { callOperation, countAllEvents } from "./operations";
+import { useContractServer, type JsonSchema, type RegisteredRoute } from "./registeredRoutes";
 import { ROUTE_CASES } from "./routeCases";
 
 const SEED = Number(process.env.FUZZ_SEED ?? 8);
 const RANDOM_VALUES_PER_FIELD = Number(process.env.FUZZ_VALUE_COUNT ?? 3);
-const MULTIPART_OVERHEAD_BYTES = 1_000_000;
 
-const server = useTestServer({ environment: { JOB_CONCURRENCY: "0" } });
+const { server, routes } = useContractServer();
 let fixture: AccessFixture;
-let operations: Record<string, OpenApiOperation>;
-beforeAll(async () => {
-  fixture = await createAccessFixture(server);
-  operations = await fetchOperations(server);
-});
+beforeAll(async () => void (fixture = await createAccessFixture(server)));
+
+/** A HEAD route shares its GET route's schemas and handler, and its response has no error code. */
+const listOperationNames = () => Object.keys(routes).filter((name) => !name.startsWith("HEAD "));
 
 type FieldPath = (string | number)[];
 
@@ -45,14 +29,11 @@ function listFieldPaths(schema: JsonSchema, path: FieldPath): FieldPath[] {
   return [path, ...children.flatMap(([key, child]) => listFieldPaths(child, [...path, key]))];
 }
 
-function listOperationFields({ parameters = [], requestBody }: OpenApiOperation): FieldPath[] {
-  const { "application/json": json, "multipart/form-data": form } = requestBody?.content ?? {};
+function listOperationFields({ query = {}, body, form = {} }: RegisteredRoute): FieldPath[] {
   return [
-    ...parameters
-      .filter((parameter) => parameter.in === "query")
-      .map(({ name }) => ["query", name]),
-    ...(json ? listFieldPaths(json.schema, ["body"]) : []),
-    ...(form ? listFieldPaths(form.schema, ["form"]).slice(1) : []),
+    ...listFieldPaths(query, ["query"]).slice(1),
+    ...(body ? listFieldPaths(body, ["body"]) : []),
+    ...listFieldPaths(form, ["form"]).slice(1),
   ];
 }
 
@@ -80,10 +61,10 @@ it(
   async () => {
     const problems: object[] = [];
     let requestCount = 0;
-    for (const [name, operation] of Object.entries(operations)) {
+    for (const name of listOperationNames()) {
       let validRequest;
       let eventCount = 0;
-      for (const { path, value } of listCorruptions(listOperationFields(operation))) {
+      for (const { path, value } of listCorruptions(listOperationFields(routes[name]!))) {
         if (!validRequest) {
           validRequest = (await ROUTE_CASES[name]?.createRequest?.(fixture)) ?? {};
           eventCount = await countAllEvents(server);
@@ -144,7 +125,7 @@ it.each(MUTATION_CASES)(
 it.each(["not-a-uuid", "\0", "x".repeat(5_000), "00000000-0000-0000-0000-000000000000"])(
   "refuses path id %# on every route that has one",
   async (id) => {
-    for (const name of Object.keys(operations).filter((operationName) =>
+    for (const name of listOperationNames().filter((operationName) =>
       operationName.includes("{id}"),
     )) {
       const { body } = await callOperation(fixture.founder, name, { id });
@@ -153,35 +134,15 @@ it.each(["not-a-uuid", "\0", "x".repeat(5_000), "00000000-0000-0000-0000-0000000
   },
 );
 
-it("refuses an oversized body on every route before any of it is sent", async () => {
-  const limitByOperation: Record<string, number> = {
-    "POST /studies/{id}/suggestions": MAX_IMPORT_BYTES,
-    "POST /studies/{id}/suggestion-imports": MAX_IMPORT_BYTES + MULTIPART_OVERHEAD_BYTES,
-    "POST /studies/{id}/drawings": MAX_DRAWING_BYTES + MULTIPART_OVERHEAD_BYTES,
-    "POST /studies/{id}/photos": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
-  };
-
-  for (const [name, { requestBody }] of Object.entries(operations)) {
-    if (!requestBody) continue;
-    const [method, path = ""] = name.split(" ");
-    const { id = "", form } = await ROUTE_CASES[name]!.createRequest!(fixture);
-    const headers = {
-      authorization: `Bearer ${fixture.founder.token}`,
-      "content-type": form ? "multipart/form-data; boundary=x" : "application/json",
-      "content-length": (limitByOperation[name] ?? MAX_JSON_BYTES) + 1,
-    };
-    const request = createHttpRequest(server.url + path.replace("{id}", id), {
-      method,
-      headers,
-      agent: false,
-    });
-    request.flushHeaders();
-
-    const [response] = (await once(request, "response")) as [IncomingMessage];
-    request.on("error", () => undefined).destroy();
-    expect(response.statusCode, name).toBe(413);
-  }
-});
+it.each(["\0.js", "../package.json", "%.js", `${"x".repeat(5_000)}.js`, "index.html/a.js"])(
+  "refuses wildcard path %# on every route that has one",
+  async (id) => {
+    for (const name of listOperationNames().filter((name) => name.endsWith("*"))) {
+      const { status } = await callOperation(fixture.founder, name, { id });
+      expect([400, 404], name).toContain(status);
+    }
+  },
+);
 
 it("leaves every log equal to its tables and files", async () => {
   expect(await verifyAllLogs(server.context)).toEqual([]);

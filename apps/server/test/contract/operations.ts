@@ -4,32 +4,20 @@ import type { TestServer } from "../startTestServer";
 
 type Fields = Record<string, unknown>;
 
-/** `id` fills the path parameter. In `form`, a Buffer is a file. */
-export type OperationRequest = { id?: string; query?: Fields; body?: unknown; form?: Fields };
-
-export type JsonSchema = {
-  properties?: Record<string, JsonSchema>;
-  items?: JsonSchema;
-  anyOf?: JsonSchema[];
+/** `id` fills the path parameter or wildcard. In `form`, a Buffer is a file. */
+export type OperationRequest = {
+  id?: string;
+  query?: Fields;
+  body?: unknown;
+  form?: Fields;
+  headers?: Record<string, string>;
 };
 
-export type OpenApiOperation = {
-  parameters?: { in: string; name: string }[];
-  requestBody?: { content: Record<string, { schema: JsonSchema }> };
-};
-
-/** Returns the published operations by name, such as `GET /studies/{id}/changes`. */
-export async function fetchOperations(
-  server: TestServer,
-): Promise<Record<string, OpenApiOperation>> {
+/** Lists the operations of the OpenAPI document by name, such as `GET /studies/{id}/changes`. */
+export async function listPublishedOperations(server: TestServer): Promise<string[]> {
   const { paths } = await getBody(server.anonymous.get("/openapi.json"));
-  return Object.fromEntries(
-    Object.entries<Record<string, OpenApiOperation>>(paths).flatMap(([path, operations]) =>
-      Object.entries(operations).map(([method, operation]) => [
-        `${method.toUpperCase()} ${path}`,
-        operation,
-      ]),
-    ),
+  return Object.entries<object>(paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
   );
 }
 
@@ -58,7 +46,7 @@ export function callOperation(
   request: OperationRequest,
 ): Promise<ApiResponse> {
   const [method = "", pathTemplate = ""] = name.split(" ");
-  const path = pathTemplate.replace("{id}", encodeURIComponent(request.id ?? ""));
+  const path = pathTemplate.replace(/\{id\}|\*/, encodeURIComponent(request.id ?? ""));
   const query = new URLSearchParams(
     listDefinedFields(request.query).map(([key, value]): [string, string] => [
       key,
@@ -69,13 +57,14 @@ export function callOperation(
     method,
     `${path}?${query}`,
     request.form ? createForm(request.form) : request.body,
+    request.headers,
   );
 }
 
 /** Returns `allowed`, or the error code of the response or of its one mutation. */
 export function getOutcome({ status, body }: ApiResponse): string {
-  const error = status < 300 ? body.results?.[0]?.error : body.error;
-  return error?.code ?? (status < 300 ? "allowed" : `status ${status}`);
+  const error = status < 400 ? body.results?.[0]?.error : body.error;
+  return error?.code ?? (status < 400 ? "allowed" : `status ${status}`);
 }
 
 export async function countAllEvents(server: TestServer): Promise<number> {

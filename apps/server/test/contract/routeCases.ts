@@ -57,16 +57,39 @@ function createSuggestion({ founder, studyId }: AccessFixture): Promise<Id> {
   return addSuggestion(founder, studyId, { text: randomUUID() });
 }
 
+const PUBLIC = { allowed: ROLES };
 const STUDY_READ = { allowed: MEMBERS, createRequest: selectStudy };
 const WORKSPACE_READ = { allowed: MEMBERS, createRequest: selectWorkspace };
 const ADMIN_READ = { allowed: ADMINS, createRequest: selectWorkspace };
+const FORGED_EXPORT_LINK: RouteCase = {
+  allowed: [],
+  uniformOutcome: "forbidden",
+  createRequest: async (fixture) => ({
+    ...(await createExport(fixture)),
+    query: {
+      membershipId: fixture.callers.admin.membershipId,
+      expiresAt: Date.now() + 60_000,
+      signature: "0".repeat(64),
+    },
+  }),
+};
 
-/** Who may call each route. A route that the OpenAPI document has and this table lacks fails a test. */
+/** Who may call each route. A route that the server registers and this table lacks fails a test. */
 export const ROUTE_CASES: Record<string, RouteCase> = {
-  "GET /health": { allowed: ROLES },
-  "GET /openapi.json": { allowed: ROLES },
-  "GET /audit-keys": { allowed: ROLES },
-  "GET /suggestion-template.csv": { allowed: ROLES },
+  "OPTIONS *": {
+    allowed: ROLES,
+    createRequest: () => ({
+      id: "me",
+      headers: { origin: "https://panel.example.com", "access-control-request-method": "GET" },
+    }),
+  },
+  "GET /": PUBLIC,
+  "GET /app": PUBLIC,
+  "GET /app/*": PUBLIC,
+  "GET /health": PUBLIC,
+  "GET /openapi.json": PUBLIC,
+  "GET /audit-keys": PUBLIC,
+  "GET /suggestion-template.csv": PUBLIC,
 
   "POST /auth/magic": { allowed: ROLES, createRequest: () => ({ body: { email: createEmail() } }) },
   "POST /auth/magic/verify": {
@@ -230,18 +253,13 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
     createRequest: ({ studyId }) => ({ id: studyId, body: {} }),
   },
   "GET /exports/{id}": { allowed: MEMBERS, createRequest: createExport },
-  "GET /exports/{id}/file": {
-    allowed: [],
-    uniformOutcome: "forbidden",
-    createRequest: async (fixture) => ({
-      ...(await createExport(fixture)),
-      query: {
-        membershipId: fixture.callers.admin.membershipId,
-        expiresAt: Date.now() + 60_000,
-        signature: "0".repeat(64),
-      },
-    }),
-  },
+  "GET /exports/{id}/file": FORGED_EXPORT_LINK,
+  "GET /exports/{id}/viewer": FORGED_EXPORT_LINK,
+  "GET /pdf-viewer/main.js": PUBLIC,
+  "GET /pdf-viewer/pdf.js": PUBLIC,
+  "GET /pdf-viewer/pdf.worker.js": PUBLIC,
+  "GET /pdf-viewer/pdf_viewer.js": PUBLIC,
+  "GET /pdf-viewer/pdf_viewer.css": PUBLIC,
 };
 
 function createExport(fixture: AccessFixture): Promise<Id> {
