@@ -77,7 +77,12 @@ export function AuthenticatedImage({
         color={isMismatch ? "error" : "outline"}
       />
       {image.status !== "loading" && !isSmall && (
-        <Text variant="label" align="center" color={isMismatch ? "error" : "onSurfaceVariant"}>
+        <Text
+          variant="label"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          color={isMismatch ? "error" : "onSurfaceVariant"}
+        >
           {t(`photos.image.${image.status}`)}
         </Text>
       )}

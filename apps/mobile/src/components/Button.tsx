@@ -42,7 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { containerStyle, foreground } = useButtonColors(variant);
-  const { fontScale } = useLayout();
+  const { fontScale, isNarrow } = useLayout();
   const isStretched = use(IsButtonStretchedContext);
 
   return (
@@ -56,14 +56,19 @@ export function Button({
         containerStyle,
         size === "large" && styles.large,
         variant === "surface" && styles.pill,
-        variant === "text" && styles.text,
+        variant === "text" && styles.dense,
         isStretched && styles.stretched,
         isFlexible && [styles.flexible, { minWidth: MIN_FLEXIBLE_WIDTH * fontScale }],
+        isNarrow && styles.dense,
         isDisabled && DISABLED_STYLE,
         style,
       ]}
     >
-      {isLoading ? <Spinner color={foreground} /> : icon && <Icon name={icon} color={foreground} />}
+      {isLoading ? (
+        <Spinner color={foreground} />
+      ) : (
+        icon && !isNarrow && <Icon name={icon} color={foreground} />
+      )}
       <Text
         variant={size === "large" ? "titleMedium" : "body"}
         weight="bold"
@@ -72,7 +77,7 @@ export function Button({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}
+      {trailingIcon && !isNarrow && <Icon name={trailingIcon} size={18} color={foreground} />}
     </ScalePressable>
   );
 }
@@ -92,7 +97,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: LARGE_TOUCH_TARGET, paddingHorizontal: 22 },
   pill: { borderRadius: TOUCH_TARGET / 2 },
-  text: { paddingHorizontal: 10 },
+  dense: { paddingHorizontal: 10 },
   stretched: { flexGrow: 1, paddingHorizontal: 14 },
   flexible: { flexGrow: 1, flexBasis: 0, paddingHorizontal: 12 },
 });

@@ -27,7 +27,7 @@ export function Card({
   ...columnProps
 }: CardProps): ReactNode {
   const surfaceStyles = useSurfaceStyles();
-  const { isCompact, hasLargeText } = useLayout();
+  const { isCompact, isNarrow, hasLargeText } = useLayout();
   const isSurface = variant === "surface";
 
   return (
@@ -36,7 +36,7 @@ export function Card({
       style={[
         surfaceStyles[variant],
         {
-          padding: padding ?? (isSurface && !isCompact ? 20 : 15),
+          padding: padding ?? (isNarrow ? 11 : isSurface && !isCompact ? 20 : 15),
           borderRadius: isSurface ? RADIUS.card : RADIUS.control,
         },
         style,

@@ -6,6 +6,7 @@ import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import { DISABLED_STYLE } from "./buttonColors";
 import { Column } from "./Column";
+import { Decoration } from "./Decoration";
 import { playSelectionHaptic } from "./haptics";
 import { IconContainer } from "./IconContainer";
 import type { Option } from "./Option";
@@ -43,7 +44,11 @@ export function ChoiceRow({
       }}
       style={[styles.row, isDisabled && DISABLED_STYLE]}
     >
-      {option.icon && <IconContainer icon={option.icon} />}
+      {option.icon && (
+        <Decoration>
+          <IconContainer icon={option.icon} />
+        </Decoration>
+      )}
       <Column gap={1} flex={1}>
         <Text weight={isChecked ? "bold" : "semibold"}>{option.label}</Text>
         {Boolean(option.description) && <Text variant="label">{option.description}</Text>}

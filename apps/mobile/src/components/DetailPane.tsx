@@ -29,10 +29,10 @@ export function DetailPane({
   scrollKey,
 }: DetailPaneProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow } = useLayout();
 
   const isPinned = useCanPinControls() || !isScrollable;
-  const padding = isCompact ? 15 : 20;
+  const padding = isNarrow ? 11 : isCompact ? 15 : 20;
 
   const footer = Boolean(actions || actionsNote) && (
     <View style={isCompact ? styles.stackedFooter : styles.footer}>

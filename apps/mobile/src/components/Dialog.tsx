@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Animated, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles } from "../theme/createStyles";
+import { FontSizeLimit } from "../theme/FontSizeLimit";
 import { RADIUS } from "../theme/metrics";
 import { useLayout } from "../theme/useLayout";
 import { useAnimatedTransition } from "./animation";
@@ -77,9 +78,11 @@ export function DialogContent({
         <EmptyState icon={icon} title={title} message={subtitle} isPlain />
       ) : (
         subtitle !== undefined && (
-          <Text color="onSurfaceVariant" style={styles.subtitle}>
-            {subtitle}
-          </Text>
+          <FontSizeLimit isPinned={!isScrollable}>
+            <Text color="onSurfaceVariant" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          </FontSizeLimit>
         )
       )}
       {children}
@@ -107,27 +110,29 @@ export function DialogContent({
             <View {...(isCompact && dragHandlers)} style={isCompact && styles.dragArea}>
               {isCompact && <View style={styles.handle} />}
               {!icon && (
-                <Row justify="space-between" style={horizontalPadding}>
-                  <Text
-                    variant={isCompact ? "titleLarge" : "headline"}
-                    isHeading
-                    numberOfLines={4}
-                    maxFontSizeMultiplier={1.5}
-                  >
-                    {title}
-                  </Text>
-                  <View style={styles.headerAction}>
-                    {headerAction ??
-                      (!actions && (
-                        <IconButton
-                          icon="CloseCircle"
-                          label={t("common.close")}
-                          variant="plain"
-                          onPress={onClose}
-                        />
-                      ))}
-                  </View>
-                </Row>
+                <FontSizeLimit isPinned>
+                  <Row justify="space-between" style={horizontalPadding}>
+                    <Text
+                      variant={isCompact ? "titleLarge" : "headline"}
+                      isHeading
+                      numberOfLines={4}
+                      maxFontSizeMultiplier={1.5}
+                    >
+                      {title}
+                    </Text>
+                    <View style={styles.headerAction}>
+                      {headerAction ??
+                        (!actions && (
+                          <IconButton
+                            icon="CloseCircle"
+                            label={t("common.close")}
+                            variant="plain"
+                            onPress={onClose}
+                          />
+                        ))}
+                    </View>
+                  </Row>
+                </FontSizeLimit>
               )}
             </View>
             {isScrollable ? (
@@ -139,8 +144,10 @@ export function DialogContent({
             )}
             {Boolean(actions) && (
               <Column style={[styles.footer, horizontalPadding]}>
-                {notice}
-                <ButtonRow>{actions}</ButtonRow>
+                <FontSizeLimit isPinned>
+                  {notice}
+                  <ButtonRow>{actions}</ButtonRow>
+                </FontSizeLimit>
               </Column>
             )}
           </Animated.View>

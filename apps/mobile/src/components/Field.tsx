@@ -35,7 +35,7 @@ export function Field({
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
-        <Row justify="space-between">
+        <Row justify="space-between" isWrapping style={styles.labelRow}>
           <Text variant="label" weight="semibold">
             {label}
           </Text>
@@ -57,4 +57,4 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({ field: { gap: 6 }, labelRow: { rowGap: 0 } });

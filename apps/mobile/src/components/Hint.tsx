@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { Decoration } from "./Decoration";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { Row } from "./Row";
@@ -14,7 +15,9 @@ export const Hint = memo(function Hint({
 }): ReactNode {
   return (
     <Row style={styles.hint}>
-      <Icon name={icon} size={18} color="onSurfaceVariant" />
+      <Decoration>
+        <Icon name={icon} size={18} color="onSurfaceVariant" />
+      </Decoration>
       <Text variant="label">{message}</Text>
     </Row>
   );

@@ -25,7 +25,7 @@ type ListItemProps = {
 };
 
 const MIN_TEXT_WIDTH = 120;
-const MAX_RESERVED_TEXT_WIDTH = 170;
+const MAX_RESERVED_TEXT_WIDTH = 230;
 
 // ARIA does not allow `aria-selected` on a button, and native platforms have no `aria-current`.
 const SELECTED_PROPS = Platform.OS === "web" ? { "aria-current": true } : { "aria-selected": true };
@@ -45,7 +45,8 @@ export function ListItem({
 }: ListItemProps): ReactNode {
   const styles = useStyles();
   const surfaceStyles = useSurfaceStyles();
-  const minWidth = Math.min(MIN_TEXT_WIDTH * useLayout().fontScale, MAX_RESERVED_TEXT_WIDTH);
+  const { fontScale, isNarrow } = useLayout();
+  const minWidth = Math.min(MIN_TEXT_WIDTH * fontScale, MAX_RESERVED_TEXT_WIDTH);
   const style = [
     styles.item,
     variant === "inset" && styles.tile,
@@ -54,7 +55,7 @@ export function ListItem({
   const content = (
     <>
       {isSelected && <View style={styles.selection} />}
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.body}>
         <View
           style={[
@@ -73,7 +74,7 @@ export function ListItem({
         </View>
         {trailing}
       </View>
-      {hasChevron && <Icon name="ArrowRight2" size={16} color="onSurfaceVariant" />}
+      {hasChevron && !isNarrow && <Icon name="ArrowRight2" size={16} color="onSurfaceVariant" />}
     </>
   );
 

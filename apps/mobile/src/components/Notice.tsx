@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
+import { Decoration } from "./Decoration";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { Row } from "./Row";
@@ -41,7 +42,9 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Row gap={12} style={styles.content}>
-        <Icon name={icon ?? (isError ? "Danger" : "InfoCircle")} color={foreground} isBold />
+        <Decoration>
+          <Icon name={icon ?? (isError ? "Danger" : "InfoCircle")} color={foreground} isBold />
+        </Decoration>
         <Text color={foreground} style={styles.message}>
           {title !== undefined && (
             <>

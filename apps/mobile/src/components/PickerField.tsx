@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Decoration } from "./Decoration";
 import { Field, type FieldProps } from "./Field";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
@@ -40,10 +41,13 @@ export function PickerField({
           isDisabled && frameStyles.readOnly,
         ]}
       >
-        {icon && <Icon name={icon} />}
+        {icon && (
+          <Decoration>
+            <Icon name={icon} />
+          </Decoration>
+        )}
         <Text
           color={valueText === undefined ? "onSurfaceVariant" : "onSurface"}
-          numberOfLines={3}
           style={styles.value}
         >
           {text}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Column } from "./Column";
+import { PinnedArea } from "./PinnedArea";
 import { ScreenFrame } from "./ScreenFrame";
 import { ScreenHeader } from "./ScreenHeader";
 import { ScrollArea } from "./ScrollArea";
@@ -10,6 +11,8 @@ type ScreenProps = {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Pinned under the header. */
+  banners?: ReactNode;
   children: ReactNode;
   isScrollable?: boolean;
   maxWidth?: number;
@@ -20,6 +23,7 @@ export function Screen({
   title,
   subtitle,
   actions,
+  banners,
   children,
   isScrollable,
   maxWidth,
@@ -27,7 +31,10 @@ export function Screen({
   const goBack = useGoBack();
   return (
     <ScreenFrame>
-      <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={goBack} />
+      <PinnedArea>
+        <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={goBack} />
+        {banners}
+      </PinnedArea>
       {isScrollable ? (
         <ScrollArea maxWidth={maxWidth}>{children}</ScrollArea>
       ) : (

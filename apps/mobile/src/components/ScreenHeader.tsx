@@ -2,6 +2,7 @@ import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useLayout } from "../theme/useLayout";
 import { Column } from "./Column";
+import { Decoration } from "./Decoration";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { BackOverrideContext } from "./screenContexts";
@@ -45,13 +46,13 @@ export function ScreenHeader({
           onPress={() => (backOverrideRef?.current ?? onBack)()}
         />
       )}
-      {leading}
+      <Decoration>{leading}</Decoration>
       <Column gap={0} flex={1}>
         <Row gap={12}>
           <Text
             variant={isCompact && !isProminent ? compactVariant : "headline"}
             isHeading
-            numberOfLines={1}
+            numberOfLines={isCompact ? 2 : 1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}

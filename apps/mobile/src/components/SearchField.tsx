@@ -2,8 +2,9 @@ import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, TextInput, View, type StyleProp, type ViewStyle } from "react-native";
 import { createStyles } from "../theme/createStyles";
-import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
+import { MAX_FONT_SCALE, RADIUS, TOUCH_TARGET } from "../theme/metrics";
 import { INPUT_TEXT } from "../theme/typography";
+import { useLayout } from "../theme/useLayout";
 import { useTheme } from "../theme/useTheme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -31,6 +32,7 @@ export const SearchField = memo(function SearchField({
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const styles = useStyles();
   const surfaceStyles = useSurfaceStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -41,7 +43,8 @@ export const SearchField = memo(function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={hasLargeText ? t("common.search") : placeholder}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
         value={value}

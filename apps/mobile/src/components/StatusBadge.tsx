@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../theme/useTheme";
+import { Decoration } from "./Decoration";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 import { Text } from "./Text";
@@ -19,7 +20,11 @@ export const StatusBadge = memo(function StatusBadge({
   return (
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-        {icon && <Icon name={icon} size={16} color={foreground} isBold />}
+        {icon && (
+          <Decoration>
+            <Icon name={icon} size={16} color={foreground} isBold />
+          </Decoration>
+        )}
         <Text variant="label" weight="semibold" color={foreground}>
           {label}
         </Text>

@@ -8,6 +8,8 @@ import {
 } from "react-native";
 import { scaleTextStyle } from "../theme/browserFontScale";
 import type { ColorName } from "../theme/colors";
+import { MaxFontSizeContext } from "../theme/FontSizeLimit";
+import { MAX_FONT_SCALE } from "../theme/metrics";
 import { FONT_WEIGHTS, TEXT_VARIANTS } from "../theme/typography";
 import { useTheme } from "../theme/useTheme";
 
@@ -40,14 +42,20 @@ export function Text({
   style,
   children,
   allowFontScaling,
-  maxFontSizeMultiplier = variant && MAX_FONT_SCALES[variant],
+  maxFontSizeMultiplier,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const isNested = use(IsNestedContext);
   const appliedVariant = variant ?? (isNested ? undefined : "body");
   const appliedColor = color ?? (isNested ? undefined : getDefaultColor(variant));
-  const scalingProps = { allowFontScaling, maxFontSizeMultiplier };
+  const maxFontSize = use(MaxFontSizeContext);
+  const scalingProps = {
+    allowFontScaling,
+    maxFontSizeMultiplier:
+      appliedVariant &&
+      Math.min(maxFontSizeMultiplier ?? Infinity, getMaxFontScale(appliedVariant, maxFontSize)),
+  };
 
   return (
     <NativeText
@@ -73,6 +81,11 @@ export function Text({
       )}
     </NativeText>
   );
+}
+
+function getMaxFontScale(variant: TextVariant, maxFontSize: number): number {
+  const fittingScale = Math.max(1, maxFontSize / TEXT_VARIANTS[variant].fontSize);
+  return Math.min(MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE, fittingScale);
 }
 
 function getDefaultColor(variant: TextVariant | undefined): ColorName {

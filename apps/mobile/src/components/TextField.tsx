@@ -10,8 +10,9 @@ import {
   type TextInputProps,
 } from "react-native";
 import { TextInput } from "react-native-paper";
-import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
+import { MAX_FONT_SCALE, RADIUS, TOUCH_TARGET } from "../theme/metrics";
 import { INPUT_TEXT } from "../theme/typography";
+import { useLayout } from "../theme/useLayout";
 import { useTheme } from "../theme/useTheme";
 import { Field, type FieldProps } from "./Field";
 import { Icon } from "./Icon";
@@ -34,6 +35,7 @@ export function TextField({
   isOptional,
   isLabelHidden,
   icon,
+  placeholder,
   isMultiline,
   isPassword,
   isDisabled,
@@ -43,6 +45,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow, hasLargeText } = useLayout();
+  const visibleIcon = isNarrow ? undefined : icon;
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -57,13 +61,15 @@ export function TextField({
       <View>
         <TextInput
           mode="outlined"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error}
           error={Boolean(error)}
           multiline={isMultiline}
           editable={!isDisabled}
+          // One line cannot hold an example in large text, and the label already names the field.
+          placeholder={hasLargeText && !isMultiline ? undefined : placeholder}
           placeholderTextColor={colors.onSurfaceVariant}
           outlineColor={isDisabled ? colors.surfaceVariant : colors.outline}
           {...(isPassword && {
@@ -86,13 +92,13 @@ export function TextField({
             styles.content,
             isMultiline && styles.multiline,
             // Inline, because Paper sets its padding inline, which in a browser beats a class.
-            icon && { paddingLeft: 46 },
+            visibleIcon && { paddingLeft: 46 },
             isPassword && { paddingRight: TOUCH_TARGET + 4 },
           ]}
         />
-        {icon && (
+        {visibleIcon && (
           <View style={[styles.adornment, styles.icon]}>
-            <Icon name={icon} />
+            <Icon name={visibleIcon} />
           </View>
         )}
         {isPassword && (
@@ -118,7 +124,7 @@ const styles = StyleSheet.create({
     maxHeight: 240,
     paddingTop: 14,
     paddingBottom: 14,
-    lineHeight: 22,
+    lineHeight: INPUT_TEXT.fontSize * 1.375,
     // A native input grows with its text by itself.
     ...(Platform.OS === "web" && { fieldSizing: "content" }),
   },

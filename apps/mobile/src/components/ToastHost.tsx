@@ -3,6 +3,7 @@ import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { createStyles } from "../theme/createStyles";
+import { FontSizeLimit } from "../theme/FontSizeLimit";
 import { RADIUS } from "../theme/metrics";
 import { Column } from "./Column";
 import { IconContainer } from "./IconContainer";
@@ -39,8 +40,10 @@ function ToastCard({ title, message, tone = "neutral", icon }: ToastContent): Re
     <Row role="alert" gap={12} style={styles.toast}>
       <IconContainer icon={icon ?? DEFAULT_ICONS[tone]} tone={tone} />
       <Column gap={0} flex={1}>
-        <Text weight="bold">{title}</Text>
-        {message !== undefined && <Text variant="label">{message}</Text>}
+        <FontSizeLimit isPinned>
+          <Text weight="bold">{title}</Text>
+          {message !== undefined && <Text variant="label">{message}</Text>}
+        </FontSizeLimit>
       </Column>
     </Row>
   );

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PinnedArea } from "../components/PinnedArea";
 import type { HomeTabParamList } from "../domain/navigation";
 import { useWorkspace } from "../hooks/useWorkspace";
 import { SettingsScreen } from "../pages/settings/SettingsScreen";
@@ -33,8 +34,10 @@ export function HomeTabs(): ReactNode {
             onSelect={(name) => navigation.navigate(name)}
             action={activeName === "Studies" && <NewStudyButton isFloating />}
           >
-            <HomeHeader tabName={activeName} />
-            <OfflineBanner />
+            <PinnedArea>
+              <HomeHeader tabName={activeName} />
+              <OfflineBanner />
+            </PinnedArea>
             {children}
           </TabLayout>
         );

@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
+import { PinnedArea } from "../components/PinnedArea";
 import type {
   ScreenProps,
   StudyTabName,
@@ -107,9 +108,11 @@ function StudyTabLayout({ state, navigation, children }: LayoutProps): ReactNode
       onSelect={selectTab}
       action={!isCompact && <StudyCameraButton studyId={studyId} />}
     >
-      <StudyHeader snapshot={headerSnapshot} tabName={isCompact ? activeName : null} />
-      <OfflineBanner studyId={studyId} />
-      <AuditNotices studyId={studyId} />
+      <PinnedArea>
+        <StudyHeader snapshot={headerSnapshot} tabName={isCompact ? activeName : null} />
+        <OfflineBanner studyId={studyId} />
+        <AuditNotices studyId={studyId} />
+      </PinnedArea>
       {children}
     </TabLayout>
   );

@@ -3,6 +3,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from "react-native-paper";
+import { FontSizeLimit } from "./FontSizeLimit";
 import { FONT_WEIGHTS } from "./typography";
 import { DARK_THEME, LIGHT_THEME, ThemeContext, type Theme } from "./useTheme";
 
@@ -27,7 +28,9 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? "light" : "dark"} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <FontSizeLimit>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </FontSizeLimit>
     </ThemeContext>
   );
 }

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, type StyleProp, type TextProps, type TextStyle } from "react-native";
+import { MAX_FONT_SCALE } from "./metrics";
 
 const DEFAULT_ROOT_FONT_SIZE = 16;
-const MAX_BROWSER_FONT_SCALE = 2;
 
 /**
  * The browser's font size setting as a factor from 1 to 2. It is 1 on iOS and Android, which scale
@@ -11,7 +11,7 @@ export const BROWSER_FONT_SCALE = Platform.OS === "web" ? readRootFontScale() : 
 
 function readRootFontScale(): number {
   const rootFontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
-  return Math.min(Math.max(rootFontSize / DEFAULT_ROOT_FONT_SIZE, 1), MAX_BROWSER_FONT_SCALE);
+  return Math.min(Math.max(rootFontSize / DEFAULT_ROOT_FONT_SIZE, 1), MAX_FONT_SCALE);
 }
 
 /** Applies `BROWSER_FONT_SCALE` to `style` as a native `Text` with these props applies its own. */

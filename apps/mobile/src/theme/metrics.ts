@@ -8,3 +8,6 @@ export const TAB_BAR_HEIGHT = 62;
 export const TAB_BAR_MARGIN = 16;
 export const PANE_GAP = 16;
 export const MAX_SINGLE_PANE_WIDTH = 720;
+
+/** Text follows the system's size setting up to this factor. */
+export const MAX_FONT_SCALE = 2;

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { BROWSER_FONT_SCALE } from "./browserFontScale";
+import { MAX_FONT_SCALE } from "./metrics";
 
 type SizeClass = "compact" | "medium" | "expanded";
 
@@ -9,6 +10,8 @@ type Layout = {
   isExpanded: boolean;
   /** Whether the system text size calls for fewer things side by side. */
   hasLargeText: boolean;
+  /** Whether large text in a compact window needs the whole width of a row. */
+  isNarrow: boolean;
   fontScale: number;
   gutter: number;
   width: number;
@@ -22,17 +25,20 @@ const LARGE_FONT_SCALE = 1.5;
 /** Classifies the window rather than the screen, so that split screen gets the right layout. */
 export function useLayout(): Layout {
   const { width, height, fontScale: nativeFontScale } = useWindowDimensions();
-  const fontScale = nativeFontScale * BROWSER_FONT_SCALE;
+  const fontScale = Math.min(nativeFontScale * BROWSER_FONT_SCALE, MAX_FONT_SCALE);
   const isCompact = width < MEDIUM_MIN_WIDTH;
   const isExpanded = width >= EXPANDED_MIN_WIDTH;
   const sizeClass = isCompact ? "compact" : isExpanded ? "expanded" : "medium";
+  const hasLargeText = fontScale >= LARGE_FONT_SCALE;
+  const isNarrow = isCompact && hasLargeText;
   return {
     sizeClass,
     isCompact,
     isExpanded,
-    hasLargeText: fontScale >= LARGE_FONT_SCALE,
+    hasLargeText,
+    isNarrow,
     fontScale,
-    gutter: isCompact ? 18 : 24,
+    gutter: isNarrow ? 12 : isCompact ? 18 : 24,
     width,
     height,
   };

@@ -27,7 +27,8 @@ export function WebDateInput({
       disabled={isDisabled}
       onChange={handleChange}
       onBlur={() => setPartialValue(null)}
-      style={{ ...INPUT_STYLE, ...textStyle }}
+      // The input cannot wrap, so a large font size would cut off the year.
+      style={{ ...INPUT_STYLE, ...textStyle, fontSize: `min(${textStyle.fontSize}px, 7.5vw)` }}
       {...(mode === "date" && DATE_RANGE)}
     />
   );

@@ -36,9 +36,13 @@ export function AuditTrailScreen({ route, navigation }: ScreenProps<"AuditTrail"
           onPress={() => navigation.navigate("Reports", { studyId })}
         />
       }
+      banners={
+        <>
+          <OfflineBanner studyId={studyId} />
+          <AuditNotices studyId={studyId} />
+        </>
+      }
     >
-      <OfflineBanner studyId={studyId} />
-      <AuditNotices studyId={studyId} />
       <QueryState query={studyQuery}>
         {({ discrepancies }) => (
           <ServerTrail

@@ -20,8 +20,11 @@ export function ReadinessScreen({ route }: ScreenProps<"Readiness">): ReactNode 
   const [isSigning, setIsSigning] = useState(false);
 
   return (
-    <Screen title={t("audit.readiness.title")} subtitle={studyQuery.data?.study.title}>
-      <OfflineBanner studyId={studyId} />
+    <Screen
+      title={t("audit.readiness.title")}
+      subtitle={studyQuery.data?.study.title}
+      banners={<OfflineBanner studyId={studyId} />}
+    >
       <QueryState query={studyQuery}>
         {(snapshot) => {
           const card = <SignOffCard snapshot={snapshot} onSignOff={() => setIsSigning(true)} />;

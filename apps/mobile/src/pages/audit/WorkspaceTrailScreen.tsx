@@ -26,8 +26,7 @@ export function WorkspaceTrailScreen(): ReactNode {
   }, [workspace.id, members, studies]);
 
   return (
-    <Screen title={t("audit.workspaceTitle")} subtitle={workspace.name}>
-      <OfflineBanner />
+    <Screen title={t("audit.workspaceTitle")} subtitle={workspace.name} banners={<OfflineBanner />}>
       {isAdmin ? (
         <ServerTrail context={context} />
       ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
 import { Column } from "../../components/Column";
+import { Decoration } from "../../components/Decoration";
 import { Row } from "../../components/Row";
 import { SectionLabel } from "../../components/SectionLabel";
 import { Text } from "../../components/Text";
@@ -49,7 +50,9 @@ export function CommentSection({
           <SectionLabel label={t(`comments.${kind}.title`)} />
           {comments.map((comment) => (
             <Row key={comment.id} gap={12} align="flex-start">
-              <Avatar name={comment.createdByName} size={32} />
+              <Decoration>
+                <Avatar name={comment.createdByName} size={32} />
+              </Decoration>
               <Column flex={1} gap={2}>
                 <Row justify="space-between" isWrapping>
                   <Text weight="bold">{comment.createdByName}</Text>

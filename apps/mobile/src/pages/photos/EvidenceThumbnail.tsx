@@ -8,7 +8,7 @@ import { PhotoThumbnail } from "./PhotoThumbnail";
 export function EvidenceThumbnail(props: ComponentProps<typeof PhotoThumbnail>): ReactNode {
   const { photo, children } = props;
   return (
-    <PhotoThumbnail {...props}>
+    <PhotoThumbnail {...props} isSmall>
       {(photo.number === null || !isInGallery(photo)) && (
         <View style={styles.badge}>
           <PhotoStateBadge photo={photo} isNarrow />

@@ -11,11 +11,17 @@ import { describePhoto } from "./photoText";
 type PhotoThumbnailProps = {
   photo: Photo;
   workspaceId: string;
+  isSmall?: boolean;
   /** Badges, positioned over the image. */
   children?: ReactNode;
 };
 
-export function PhotoThumbnail({ photo, workspaceId, children }: PhotoThumbnailProps): ReactNode {
+export function PhotoThumbnail({
+  photo,
+  workspaceId,
+  isSmall,
+  children,
+}: PhotoThumbnailProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.frame}>
@@ -23,7 +29,8 @@ export function PhotoThumbnail({ photo, workspaceId, children }: PhotoThumbnailP
         <AuthenticatedImage
           source={getPhotoSource(photo, workspaceId, "thumbnail")}
           accessibilityLabel={describePhoto(photo)}
-          style={[StyleSheet.absoluteFill, styles.image]}
+          isSmall={isSmall}
+          style={[StyleSheet.absoluteFill, !isSmall && styles.image]}
         />
       ) : (
         <Icon name="EyeSlash" size={22} color="outline" />

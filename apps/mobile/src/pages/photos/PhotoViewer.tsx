@@ -11,6 +11,7 @@ import { IconButton } from "../../components/IconButton";
 import { Overlay } from "../../components/Overlay";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
+import { FontSizeLimit } from "../../theme/FontSizeLimit";
 import { RADIUS } from "../../theme/metrics";
 import { useLayout } from "../../theme/useLayout";
 import { DARK_THEME, ThemeContext } from "../../theme/useTheme";
@@ -73,46 +74,49 @@ function ViewerContent({
 
   return (
     <SafeAreaView ref={viewerRef} style={styles.viewer}>
-      <Column flex={1} gap={0}>
-        <Row gap={8} style={styles.header}>
-          <IconButton icon="CloseCircle" label={t("common.close")} onPress={closeViewer} />
-          <Column flex={1} gap={0} style={styles.title}>
-            <Text variant="titleLarge" isHeading>
-              {formatPhotoLabel(photo)}
-            </Text>
-            {hasAdjacentPhoto && (
-              <Text variant="label">
-                {t("photos.viewer.position", { position: index + 1, count: photos.length })}
+      <FontSizeLimit isPinned>
+        {" "}
+        <Column flex={1} gap={0}>
+          <Row gap={8} style={styles.header}>
+            <IconButton icon="CloseCircle" label={t("common.close")} onPress={closeViewer} />
+            <Column flex={1} gap={0} style={styles.title}>
+              <Text variant="titleLarge" isHeading>
+                {formatPhotoLabel(photo)}
               </Text>
+              {hasAdjacentPhoto && (
+                <Text variant="label">
+                  {t("photos.viewer.position", { position: index + 1, count: photos.length })}
+                </Text>
+              )}
+            </Column>
+            {hasAdjacentPhoto && (
+              <>
+                <IconButton
+                  icon="ArrowLeft2"
+                  label={t("photos.viewer.previous")}
+                  isDisabled={previousId === undefined}
+                  onPress={() => showAdjacentPhoto(-1)}
+                />
+                <IconButton
+                  icon="ArrowRight2"
+                  label={t("photos.viewer.next")}
+                  isDisabled={nextId === undefined}
+                  onPress={() => showAdjacentPhoto(1)}
+                />
+              </>
             )}
-          </Column>
-          {hasAdjacentPhoto && (
-            <>
-              <IconButton
-                icon="ArrowLeft2"
-                label={t("photos.viewer.previous")}
-                isDisabled={previousId === undefined}
-                onPress={() => showAdjacentPhoto(-1)}
-              />
-              <IconButton
-                icon="ArrowRight2"
-                label={t("photos.viewer.next")}
-                isDisabled={nextId === undefined}
-                onPress={() => showAdjacentPhoto(1)}
-              />
-            </>
+          </Row>
+          <ViewerImage
+            key={photo.id}
+            photo={photo}
+            workspaceId={snapshot.study.workspaceId}
+            onSwipe={showAdjacentPhoto}
+          />
+          {!hasSidePanel && (
+            <PhotoSummary photo={photo} onShowDetails={() => setIsDetailsOpen(true)} />
           )}
-        </Row>
-        <ViewerImage
-          key={photo.id}
-          photo={photo}
-          workspaceId={snapshot.study.workspaceId}
-          onSwipe={showAdjacentPhoto}
-        />
-        {!hasSidePanel && (
-          <PhotoSummary photo={photo} onShowDetails={() => setIsDetailsOpen(true)} />
-        )}
-      </Column>
+        </Column>
+      </FontSizeLimit>
       {hasSidePanel && (
         <ScrollView tabIndex={0} style={styles.panel} contentContainerStyle={styles.panelContent}>
           {details}

@@ -41,7 +41,7 @@ export function NodePhotos({ snapshot, node }: { snapshot: StudyView; node: stri
                 aria-label={describePhoto(photo)}
                 onPress={() => setViewedId(photo.id)}
               >
-                <PhotoThumbnail photo={photo} workspaceId={snapshot.study.workspaceId} />
+                <PhotoThumbnail photo={photo} workspaceId={snapshot.study.workspaceId} isSmall />
               </ScalePressable>
             )}
           </View>

@@ -3,6 +3,7 @@ import type { ParkedQuestion } from "@hazroom/domain/schemas/question";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../components/Avatar";
+import { Decoration } from "../../components/Decoration";
 import { Hint } from "../../components/Hint";
 import { ListItem } from "../../components/ListItem";
 import { Row } from "../../components/Row";
@@ -34,7 +35,9 @@ export const QuestionRow = memo(function QuestionRow({
       <RecordTitle label={formatRecordLabel("question", number)} text={text} />
       <Row justify="space-between" isWrapping>
         <Row>
-          <Avatar name={raisedByName} tone="neutral" size={32} />
+          <Decoration>
+            <Avatar name={raisedByName} tone="neutral" size={32} />
+          </Decoration>
           <Text variant="label">{raisedByName}</Text>
         </Row>
         {syncState ? (

@@ -4,13 +4,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
+import { Decoration } from "../../components/Decoration";
 import { IconContainer } from "../../components/IconContainer";
 import { Card } from "../../components/Card";
-import { Column } from "../../components/Column";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Row } from "../../components/Row";
 import { StatusBadge } from "../../components/StatusBadge";
 import { Text } from "../../components/Text";
+import { TextColumn } from "../../components/TextColumn";
 import { formatDateTime } from "../../i18n/formatDate";
 import { i18n } from "../../i18n/i18n";
 import { useLayout } from "../../theme/useLayout";
@@ -42,15 +43,17 @@ export function ExportRow({ record }: { record: Export }): ReactElement {
   return (
     <Card padding={16}>
       <Row gap={12} isWrapping>
-        <Row gap={12} style={styles.summary}>
-          <IconContainer icon={FORMAT_ICONS[record.format]} tone="neutral" />
-          <Column gap={2} flex={1}>
+        <Row gap={12} style={styles.summary} isWrapping>
+          <Decoration>
+            <IconContainer icon={FORMAT_ICONS[record.format]} tone="neutral" />
+          </Decoration>
+          <TextColumn gap={2}>
             <Text variant="titleMedium">{name}</Text>
             <Text variant="label">
               {t("reports.requestedBy", { name: record.requestedByName, time })}
               {state === "ready" && ` · ${formatFileSize(record.byteCount ?? 0)}`}
             </Text>
-          </Column>
+          </TextColumn>
           <StatusBadge label={t(`reports.states.${state}`)} tone={STATE_TONES[state]} />
         </Row>
         {state === "ready" && (

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../components/Avatar";
 import { Column } from "../../components/Column";
+import { Decoration } from "../../components/Decoration";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
@@ -37,7 +38,9 @@ export function AttendeeLabel({
   return (
     <Row gap={12} flex={1}>
       {!(isEditable && isCompact) && (
-        <Avatar name={row.displayName} tone={row.present ? "brand" : "neutral"} />
+        <Decoration>
+          <Avatar name={row.displayName} tone={row.present ? "brand" : "neutral"} />
+        </Decoration>
       )}
       <Column gap={1} flex={1}>
         <Row gap={6}>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Row } from "../../components/Row";
 import { StatusBadge } from "../../components/StatusBadge";
+import { TextColumn } from "../../components/TextColumn";
 import { AttendeeLabel, type AttendeeLabelProps } from "./AttendeeLabel";
 
 export const ReadOnlyAttendeeRow = memo(function ReadOnlyAttendeeRow(
@@ -11,8 +12,12 @@ export const ReadOnlyAttendeeRow = memo(function ReadOnlyAttendeeRow(
   const { t } = useTranslation();
   const { displayName, present, role } = labelProps.row;
   return (
-    <Row role="group" aria-label={displayName} style={styles.row}>
-      <AttendeeLabel {...labelProps} />
+    <Row role="group" aria-label={displayName} isWrapping style={styles.row}>
+      <TextColumn gap={0}>
+        <Row>
+          <AttendeeLabel {...labelProps} />
+        </Row>
+      </TextColumn>
       {present && role !== null && (
         <StatusBadge
           label={t(`sessions.roles.${role}`)}

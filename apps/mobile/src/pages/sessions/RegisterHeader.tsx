@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionMenu } from "../../components/ActionMenu";
 import { Button } from "../../components/Button";
-import { Column } from "../../components/Column";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
+import { TextColumn } from "../../components/TextColumn";
 import { formatLongDate, formatWeekdayDate } from "../../i18n/formatDate";
 import { useLayout } from "../../theme/useLayout";
 import { formatSessionName, formatSessionTimes } from "./sessionText";
@@ -33,13 +33,13 @@ export function RegisterHeader({
   const date = isCompact ? formatWeekdayDate(session.date) : formatLongDate(session.date);
 
   return (
-    <Row>
-      <Column flex={1} gap={2}>
+    <Row isWrapping>
+      <TextColumn gap={2}>
         <Text variant={isCompact ? "titleMedium" : "titleLarge"} isHeading>
           {t("sessions.register.title", { session: formatSessionName(session) })}
         </Text>
         <Text variant="label">{formatSessionTimes(session, date)}</Text>
-      </Column>
+      </TextColumn>
       {isEditable && (
         <>
           <AddGuestButton

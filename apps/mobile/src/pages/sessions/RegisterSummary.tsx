@@ -2,10 +2,10 @@ import type { Session } from "@hazroom/domain/schemas/session";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
-import { Column } from "../../components/Column";
 import { ProgressRing } from "../../components/ProgressRing";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
+import { TextColumn } from "../../components/TextColumn";
 import type { StudyView } from "../../domain/StudyView";
 import { formatShortDate } from "../../i18n/formatDate";
 import { useLayout } from "../../theme/useLayout";
@@ -27,21 +27,21 @@ export const RegisterSummary = memo(function RegisterSummary({
 
   return (
     <Card>
-      <Row gap={isCompact ? 12 : 16}>
+      <Row gap={isCompact ? 12 : 16} isWrapping>
         <ProgressRing
           size={isCompact ? 80 : 104}
           progress={presentCount / Math.max(rowCount, 1)}
           label={`${presentCount}/${rowCount}`}
           accessibilityLabel={t("sessions.summary.count", { presentCount, rowCount })}
         />
-        <Column flex={1} gap={8}>
+        <TextColumn gap={8}>
           <Text variant="titleMedium" isHeading>
             {session.date === today
               ? t("sessions.summary.today")
               : t("sessions.summary.onDate", { date: formatShortDate(session.date) })}
           </Text>
           <RegisterRuleBadges attendances={register.attendances} />
-        </Column>
+        </TextColumn>
       </Row>
     </Card>
   );

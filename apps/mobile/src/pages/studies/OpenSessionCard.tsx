@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Column } from "../../components/Column";
+import { Decoration } from "../../components/Decoration";
 import { HeroCard } from "../../components/HeroCard";
 import { Icon } from "../../components/Icon";
 import { ScalePressable } from "../../components/ScalePressable";
@@ -39,9 +40,11 @@ export function OpenSessionCard({ study }: { study: StudySummary }): ReactNode {
       style={[styles.pressable, isExpanded && styles.fill]}
     >
       <HeroCard style={[styles.card, isBrief && styles.briefCard]}>
-        <View style={[styles.icon, isBrief && styles.briefIcon]}>
-          <Icon name="Profile2User" size={isBrief ? 20 : 28} color="onNavigation" isBold />
-        </View>
+        <Decoration>
+          <View style={[styles.icon, isBrief && styles.briefIcon]}>
+            <Icon name="Profile2User" size={isBrief ? 20 : 28} color="onNavigation" isBold />
+          </View>
+        </Decoration>
         {isBrief ? (
           <Column gap={0} flex={1}>
             <Text variant="titleMedium" color="onNavigation">

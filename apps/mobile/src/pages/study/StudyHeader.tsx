@@ -44,7 +44,7 @@ export const StudyHeader = memo(function StudyHeader({
   const { id: studyId, title, facility, nodes, status } = snapshot.study;
   const isArchived = status === "archived";
   const hasAuditButton = width >= MIN_WIDTH_FOR_AUDIT_BUTTON && !hasLargeText;
-  const hasWorksheetNote = isExpanded && !hasLargeText;
+  const hasWorksheetNote = !isCompact && !hasLargeText;
   const subtitleParts = isCompact
     ? [t(`study.status.${status}`), title]
     : [facility, t("study.nodeCount", { count: nodes.length })];
@@ -76,10 +76,10 @@ export const StudyHeader = memo(function StudyHeader({
               </ScalePressable>
             )}
             {hasAuditButton &&
-              (isCompact ? (
-                <IconButton {...auditAction} />
-              ) : (
+              (isExpanded ? (
                 <Button {...auditAction} variant="surface" />
+              ) : (
+                <IconButton {...auditAction} />
               ))}
             <ActionMenu
               label={t("study.menu.label")}

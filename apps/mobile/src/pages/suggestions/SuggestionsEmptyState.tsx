@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { Decoration } from "../../components/Decoration";
 import { EmptyState } from "../../components/EmptyState";
 import { Hint } from "../../components/Hint";
 import { IconContainer } from "../../components/IconContainer";
@@ -103,7 +104,9 @@ function SourceCard({ icon, title, message, children }: SourceCardProps): ReactN
   return (
     <Card variant="outlined" gap={10} style={styles.source}>
       <Row gap={12}>
-        <IconContainer icon={icon} />
+        <Decoration>
+          <IconContainer icon={icon} />
+        </Decoration>
         <Text variant="titleMedium" isHeading>
           {title}
         </Text>

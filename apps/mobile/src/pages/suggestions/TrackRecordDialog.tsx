@@ -4,12 +4,14 @@ import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../components/Card";
+import { Decoration } from "../../components/Decoration";
 import { Dialog } from "../../components/Dialog";
 import { EmptyState } from "../../components/EmptyState";
 import { Hint } from "../../components/Hint";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { createStyles } from "../../theme/createStyles";
+import { useLayout } from "../../theme/useLayout";
 import { formatModel } from "./suggestionText";
 
 type TrackRecordDialogProps = { snapshot: StudySnapshot; onClose: () => void };
@@ -38,7 +40,7 @@ export function TrackRecordDialog({
             decided: record.decidedCount,
           })}
         >
-          <Row justify="space-between" aria-hidden>
+          <Row justify="space-between" isWrapping aria-hidden>
             <Text variant="caption">{t("suggestions.card.confidenceLabel")}</Text>
             <Text variant="caption">{t("suggestions.trackRecord.acceptedHeading")}</Text>
           </Row>
@@ -59,6 +61,7 @@ export function TrackRecordDialog({
 function BandBar({ band }: { band: ConfidenceBand }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const labelStyle = [styles.label, { minWidth: 60 * useLayout().fontScale }];
   const counts = { accepted: band.acceptedCount, decided: band.decidedCount };
   const isEmpty = band.decidedCount === 0;
   const range = t("suggestions.trackRecord.band", {
@@ -75,19 +78,21 @@ function BandBar({ band }: { band: ConfidenceBand }): ReactNode {
       role="img"
       aria-label={t("suggestions.trackRecord.bar", { band: range, result })}
     >
-      <Text variant="label" weight="semibold" color="confidence" style={styles.label}>
+      <Text variant="label" weight="semibold" color="confidence" style={labelStyle}>
         {range}
       </Text>
-      <View style={[styles.track, isEmpty && styles.emptyTrack]}>
-        {!isEmpty && (
-          <View style={[styles.bar, { width: `${(100 * counts.accepted) / counts.decided}%` }]} />
-        )}
-      </View>
+      <Decoration>
+        <View style={[styles.track, isEmpty && styles.emptyTrack]}>
+          {!isEmpty && (
+            <View style={[styles.bar, { width: `${(100 * counts.accepted) / counts.decided}%` }]} />
+          )}
+        </View>
+      </Decoration>
       <Text
         variant="label"
         align="right"
         color={isEmpty ? "onSurfaceVariant" : "onSurface"}
-        style={styles.label}
+        style={labelStyle}
       >
         {isEmpty ? t("suggestions.trackRecord.none") : t("suggestions.trackRecord.counts", counts)}
       </Text>
@@ -96,7 +101,7 @@ function BandBar({ band }: { band: ConfidenceBand }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  label: { flex: 1, minWidth: 68, fontVariant: ["tabular-nums"] },
+  label: { flex: 1, fontVariant: ["tabular-nums"] },
   track: {
     flex: 2.4,
     height: 20,

@@ -43,7 +43,7 @@ export const EventRow = memo(function EventRow({
 }: EventRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact, hasLargeText } = useLayout();
+  const { isCompact, isNarrow, hasLargeText } = useLayout();
   const { action, at, targetId, workspaceId } = event;
   const { findLabel, isPhotoVisible } = context;
   const isTimeline = variant === "timeline";
@@ -65,7 +65,9 @@ export const EventRow = memo(function EventRow({
 
   return (
     <View>
-      {!isLast && <View style={[styles.connector, { left: iconOffset + ICON_SIZE / 2 - 1 }]} />}
+      {!isLast && !isNarrow && (
+        <View style={[styles.connector, { left: iconOffset + ICON_SIZE / 2 - 1 }]} />
+      )}
       <ScalePressable
         aria-expanded={isExpanded}
         pressedScale={0.99}
@@ -77,7 +79,9 @@ export const EventRow = memo(function EventRow({
             {formatTime(at)}
           </Text>
         )}
-        <IconContainer icon={getActionIcon(action)} tone={isExpanded ? "strong" : idleTone} />
+        {!isNarrow && (
+          <IconContainer icon={getActionIcon(action)} tone={isExpanded ? "strong" : idleTone} />
+        )}
         <Column flex={1} gap={1} justify="center" style={styles.iconHeight}>
           <Text>
             <Text weight="bold">{event.payload.actorName}</Text> {describeAction(event, findLabel)}

@@ -42,7 +42,6 @@ export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): 
   return (
     <Dialog
       title={t("audit.copy.title")}
-      subtitle={t("audit.copy.keptAt", { title: copy.studyTitle, time })}
       isWide
       isScrollable={false}
       onClose={onClose}
@@ -80,6 +79,9 @@ export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): 
               isNested
               header={
                 <>
+                  <Text weight="bold">
+                    {t("audit.copy.keptAt", { title: copy.studyTitle, time })}
+                  </Text>
                   <Text>{t("audit.discrepancy.explanation")}</Text>
                   <StatusBadge
                     label={t(`audit.copy.reportStates.${copy.reportState ?? "local"}`)}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../../components/Avatar";
 import { Column } from "../../../components/Column";
+import { Decoration } from "../../../components/Decoration";
 import { Hint } from "../../../components/Hint";
 import { LabeledValue } from "../../../components/LabeledValue";
 import { Row } from "../../../components/Row";
@@ -32,7 +33,9 @@ export function PhotoDetails(props: PhotoActionsProps): ReactNode {
         {photo.caption ?? t("photos.noCaption")}
       </Text>
       <Row gap={12}>
-        <Avatar name={photo.takenByName} />
+        <Decoration>
+          <Avatar name={photo.takenByName} />
+        </Decoration>
         <Column flex={1} gap={0}>
           <Text weight="semibold">{photo.takenByName}</Text>
           <Text variant="label">{formatProvenance(photo)}</Text>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "../../../components/Avatar";
 import { Button } from "../../../components/Button";
 import { Column } from "../../../components/Column";
+import { Decoration } from "../../../components/Decoration";
 import { Hint } from "../../../components/Hint";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
@@ -19,7 +20,9 @@ export function DecisionRecord({ suggestion }: { suggestion: Suggestion }): Reac
   if (decidedByName === null || decidedAt === null) return null;
   return (
     <Row gap={12}>
-      <Avatar name={decidedByName} tone="strong" />
+      <Decoration>
+        <Avatar name={decidedByName} tone="strong" />
+      </Decoration>
       <Column gap={0} flex={1}>
         <Text variant="titleMedium">{formatDecider(suggestion)}</Text>
         <Text variant="label">{formatDateTime(decidedAt)}</Text>

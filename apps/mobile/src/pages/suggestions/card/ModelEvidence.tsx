@@ -3,10 +3,10 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card";
-import { Column } from "../../../components/Column";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
+import { TextColumn } from "../../../components/TextColumn";
 import { useLayout } from "../../../theme/useLayout";
 import { formatModel, formatPercentage } from "../suggestionText";
 
@@ -35,7 +35,7 @@ export const ModelEvidence = memo(function ModelEvidence({
         <Text>{t("suggestions.card.quotation", { text: suggestion.basis })}</Text>
       </Card>
       <Card variant="inset" padding={isCompact ? 8 : 12} style={styles.confidence}>
-        <Row gap={12}>
+        <Row gap={12} isWrapping>
           <ProgressRing
             progress={suggestion.confidence}
             size={isCompact ? 72 : 88}
@@ -43,7 +43,7 @@ export const ModelEvidence = memo(function ModelEvidence({
             label={percentage}
             accessibilityLabel={confidenceText}
           />
-          <Column gap={2} flex={1}>
+          <TextColumn gap={2}>
             <Text variant="titleMedium" color="confidence">
               {confidenceText}
             </Text>
@@ -51,7 +51,7 @@ export const ModelEvidence = memo(function ModelEvidence({
             <Text variant="label" weight="semibold" color="onSurface">
               {formatModel(suggestion)}
             </Text>
-          </Column>
+          </TextColumn>
         </Row>
       </Card>
     </Row>

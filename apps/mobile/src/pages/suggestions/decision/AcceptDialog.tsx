@@ -3,6 +3,7 @@ import type { SuggestionKind } from "@hazroom/domain/schemas/suggestion";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Column } from "../../../components/Column";
+import { Decoration } from "../../../components/Decoration";
 import { FormSheet } from "../../../components/form/FormSheet";
 import { IconContainer } from "../../../components/IconContainer";
 import { Row } from "../../../components/Row";
@@ -65,7 +66,9 @@ export function AcceptDialog({
       <Column>
         {effects.map(({ key, icon }) => (
           <Row key={key} gap={12}>
-            <IconContainer icon={icon} />
+            <Decoration>
+              <IconContainer icon={icon} />
+            </Decoration>
             <Column gap={0} flex={1}>
               <Text variant="titleMedium">
                 {t(`suggestions.decision.effects.${key}.title`, { label })}

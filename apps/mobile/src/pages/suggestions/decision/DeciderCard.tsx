@@ -2,9 +2,10 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../../components/Avatar";
 import { Card } from "../../../components/Card";
-import { Column } from "../../../components/Column";
+import { Decoration } from "../../../components/Decoration";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
+import { TextColumn } from "../../../components/TextColumn";
 import { useWorkspace } from "../../../hooks/useWorkspace";
 import { EngineerSignInButton } from "./EngineerSignInButton";
 import type { Decider } from "./useDecider";
@@ -16,14 +17,16 @@ export const DeciderCard = memo(function DeciderCard({ decider }: { decider: Dec
 
   return (
     <Card variant="outlined" padding={10}>
-      <Row gap={12}>
-        <Avatar name={displayName} tone="strong" />
-        <Column gap={0} flex={1}>
+      <Row gap={12} isWrapping>
+        <Decoration>
+          <Avatar name={displayName} tone="strong" />
+        </Decoration>
+        <TextColumn gap={0}>
           <Text variant="titleMedium">{displayName}</Text>
           <Text variant="label" numberOfLines={1}>
             {t("suggestions.decision.engineer", { company: company ?? workspace.name })}
           </Text>
-        </Column>
+        </TextColumn>
         <EngineerSignInButton label={t("suggestions.decision.notYou")} decider={decider} />
       </Row>
     </Card>
