@@ -9,7 +9,6 @@ const UNCOMPILED_PACKAGES = [
   "@reduxjs",
   "@scure",
   "@sentry",
-  "canonicalize",
   "exifreader",
   "immer",
   "react-redux",
@@ -30,9 +29,5 @@ module.exports = {
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
       "/node_modules/@react-native/babel-preset/",
     ],
-    // canonicalize exports only an `import` condition, which Jest's resolver does not match.
-    moduleNameMapper: {
-      "^canonicalize$": "<rootDir>/../../node_modules/canonicalize/lib/canonicalize.js",
-    },
   })),
 };

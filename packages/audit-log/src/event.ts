@@ -1,5 +1,5 @@
 import { hex } from "@scure/base";
-import canonicalize from "canonicalize";
+import { configure } from "safe-stable-stringify";
 import type { AuditCrypto } from "./crypto";
 import { hashLeaf } from "./merkle";
 
@@ -46,9 +46,19 @@ export type EncodedEvent = {
   leafHash: Uint8Array;
 };
 
-/** Returns RFC 8785 JSON. `undefined` is encoded as `null`. */
+/** Sorts keys by UTF-16 code units, and throws for a number that JSON cannot hold. */
+const stringifySorted = configure({ strict: true });
+
+/** Only a lone surrogate is written as an escape. An escaped backslash starts none. */
+const SURROGATE_ESCAPE = /[^\\](?:\\\\)*\\ud[89a-f]/;
+
+/** Returns RFC 8785 JSON, or throws for a value that it excludes. `undefined` becomes `null`. */
 export function encodeCanonicalJson(value: unknown): string {
-  return canonicalize(value) ?? "null";
+  const text = stringifySorted(value) ?? "null";
+  if (text.includes("\\ud") && SURROGATE_ESCAPE.test(text)) {
+    throw new TypeError("value contains a lone surrogate");
+  }
+  return text;
 }
 
 export function hashPayloadText(payloadText: string, crypto: AuditCrypto): string {
@@ -62,8 +72,8 @@ export function encodeEvent(
 ): EncodedEvent {
   const payloadText = encodeCanonicalJson(payload);
   const envelope: Envelope = {
-    ...fields,
     version: EVENT_VERSION,
+    ...fields,
     payloadHash: hashPayloadText(payloadText, crypto),
   };
   const envelopeText = encodeCanonicalJson(envelope);
