@@ -23,6 +23,7 @@ const SPKI_PREFIX = Buffer.from("302a300506032b6570032100", "hex");
 
 const SEED_BYTE_COUNT = 32;
 const SALT_BYTE_COUNT = 16;
+const SALTS_PER_DRAW = 256;
 
 /** Importing a key costs as much as verifying a signature, and every append verifies one. */
 const keyObjectByPublicKey = new WeakMap<Uint8Array, KeyObject>();
@@ -38,7 +39,8 @@ function getKeyObject(publicKey: Uint8Array): KeyObject {
 }
 
 export const nodeCrypto: SigningCrypto = {
-  hashSha256: (data) => hash("sha256", data, "buffer"),
+  // A `buffer` result has its own allocation, which costs as much as hashing an event.
+  hashSha256: (data) => Buffer.from(hash("sha256", data, "binary"), "binary"),
   createSha256: () => createHash("sha256"),
   verifyEd25519: (signature, message, publicKey) =>
     verify(null, message, getKeyObject(publicKey), signature),
@@ -75,6 +77,12 @@ export function generateAuditKeyPair(name = "hazroom"): {
   return { signerKey, verifierKey: text, fingerprint };
 }
 
+/** Drawing random bytes costs about the same for one salt as for hundreds. */
+let unusedSaltBytes: Buffer = Buffer.alloc(0);
+
 export function generateSalt(): string {
-  return randomBytes(SALT_BYTE_COUNT).toString("hex");
+  if (unusedSaltBytes.length === 0) unusedSaltBytes = randomBytes(SALTS_PER_DRAW * SALT_BYTE_COUNT);
+  const salt = unusedSaltBytes.toString("hex", 0, SALT_BYTE_COUNT);
+  unusedSaltBytes = unusedSaltBytes.subarray(SALT_BYTE_COUNT);
+  return salt;
 }

@@ -17,8 +17,8 @@ export function addComment(
     );
   }
   const record: Comment = {
-    ...createRecordFields(lookup, commentId),
     targetId,
+    ...createRecordFields(lookup, commentId),
     text,
     createdBy: actor.userId,
     createdByName: actor.displayName,

@@ -55,8 +55,8 @@ function resolveAttendee(lookup: StudyReader, data: MarkData): Attendee {
 function createAttendance(context: MutationContext, data: MarkData): Attendance {
   const { lookup } = context;
   const record: Attendance = {
-    ...createRecordFields(lookup, data.attendanceId),
     sessionId: data.sessionId,
+    ...createRecordFields(lookup, data.attendanceId),
     ...resolveAttendee(lookup, data),
     note: null,
     ...getMarkValues(data),

@@ -29,7 +29,10 @@ export function requireActiveMember(lookup: StudyReader, userId: string, path: s
   return member;
 }
 
-/** The common fields of a new record. The write path assigns `lastSequence`. */
+/**
+ * The common fields of a new record. The write path assigns `lastSequence`. Spread them after some
+ * other field: Node 20 is many times slower to add fields to a literal that starts with a spread.
+ */
 export function createRecordFields(
   lookup: StudyReader,
   id: string,

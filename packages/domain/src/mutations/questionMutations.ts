@@ -43,8 +43,8 @@ export function parkQuestion(
 ): RecordChange<"question"> {
   const session = data.sessionId ? lookup.getRecord("session", data.sessionId) : undefined;
   const record: ParkedQuestion = {
-    ...createRecordFields(lookup, data.questionId),
     number: null,
+    ...createRecordFields(lookup, data.questionId),
     sessionId: session?.id ?? null,
     text: data.text,
     node: data.node ?? null,

@@ -43,8 +43,8 @@ export function startSession(
     });
   }
   const record: Session = {
-    ...createRecordFields(lookup, data.sessionId),
     number: null,
+    ...createRecordFields(lookup, data.sessionId),
     date: data.date,
     state: "open",
     startedAt: occurredAt,

@@ -1,5 +1,6 @@
 import type { MembershipRole } from "@hazroom/domain/schemas/workspace";
 import { sql } from "kysely";
+import { createArrayParameter } from "../../database/arrayParameter";
 import { batchReads } from "../../database/batchedRead";
 import type { Database, Transaction } from "../../database/connection";
 
@@ -40,13 +41,13 @@ async function readRecordAccess(
   ownerQuery: string,
   requests: readonly AccessRequest[],
 ): Promise<(RecordAccess | null)[]> {
+  const recordIds = requests.map(({ recordId }) => recordId);
+  const userIds = requests.map(({ userId }) => userId);
   // LIMIT keeps each lateral query an index lookup, whatever batch size the planner assumes.
   const { rows } = await sql<RecordAccess | { workspaceId: null }>`
     SELECT owner.*, membership.*
-    FROM unnest(
-      ${requests.map(({ recordId }) => recordId)}::uuid[],
-      ${requests.map(({ userId }) => userId)}::uuid[]
-    ) WITH ORDINALITY AS request (record_id, user_id)
+    FROM unnest(${createArrayParameter(recordIds, "uuid")}, ${createArrayParameter(userIds, "uuid")})
+      WITH ORDINALITY AS request (record_id, user_id)
     LEFT JOIN LATERAL (${sql.raw(ownerQuery)} LIMIT 1) AS owner ("workspaceId", "studyId") ON true
     LEFT JOIN LATERAL (
       SELECT id AS "membershipId", role, "isEngineer" FROM memberships

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import type { SignInMethod } from "../../database/accountTables";
+import { createArrayParameter } from "../../database/arrayParameter";
 import { batchReads } from "../../database/batchedRead";
 import type { Database } from "../../database/connection";
 import { generateSecret, hashSecret, USER_TOKEN_PREFIX } from "./secrets";
@@ -33,9 +34,12 @@ export async function insertToken(
 
 const readTokenHolder = batchReads(async (database, tokenHashes: readonly string[]) => {
   const { rows } = await sql<TokenHolder & { tokenHash: string }>`
-    SELECT auth_tokens.id AS "tokenId", "tokenHash", "lastUsedAt", "userId", "displayName"
-    FROM auth_tokens JOIN users ON users.id = "userId"
-    WHERE "tokenHash" = ANY(${tokenHashes})
+    SELECT holder.* FROM unnest(${createArrayParameter(tokenHashes, "text")}) AS request (hash),
+    LATERAL (
+      SELECT auth_tokens.id AS "tokenId", "tokenHash", "lastUsedAt", "userId", "displayName"
+      FROM auth_tokens JOIN users ON users.id = "userId"
+      WHERE "tokenHash" = request.hash LIMIT 1
+    ) AS holder
   `.execute(database);
   const holderByHash = new Map(rows.map((row) => [row.tokenHash, row]));
   return tokenHashes.map((tokenHash) => holderByHash.get(tokenHash));

@@ -85,7 +85,7 @@ async function applyInOrder(
     const record = write.append(change, { eventId: isFirstEvent ? id : null, occurredAt });
     if (isFirstEvent) {
       const event = { id, action: change.action, targetId: record.id, sequence: write.sequence };
-      eventById.set(id, { ...event, logId: study.id, actorId: member.id });
+      eventById.set(id, { logId: study.id, actorId: member.id, ...event });
     }
     const numberedChange = { ...change, record } as MutationChange;
     lookup.addChanges([numberedChange]);

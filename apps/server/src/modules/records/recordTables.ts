@@ -14,14 +14,30 @@ import {
   MembershipRecord,
   Workspace,
 } from "@hazroom/domain/schemas/workspace";
-import type { TObject } from "typebox";
+import Type, { type TObject, type TSchema } from "typebox";
 import type { Tables } from "../../database/tables";
 
 /** `fields` are the logged fields, each of which is a column of `table`. */
-type RecordTable = { table: keyof Tables; fields: readonly string[] };
+type RecordTable = {
+  table: keyof Tables;
+  fields: readonly string[];
+  timeFields: readonly string[];
+};
+
+function isTime(schema: TSchema): boolean {
+  if (Type.IsUnion(schema)) return schema.anyOf.some(isTime);
+  return "format" in schema && schema.format === "date-time";
+}
 
 function defineTable(table: keyof Tables, schema: TObject): RecordTable {
-  return { table, fields: Object.keys(schema.properties) };
+  const timeProperties = Object.entries(schema.properties).filter(([, property]) =>
+    isTime(property),
+  );
+  return {
+    table,
+    fields: Object.keys(schema.properties),
+    timeFields: timeProperties.map(([field]) => field),
+  };
 }
 
 export const RECORD_TABLES: Record<RecordType, RecordTable> = {
@@ -41,5 +57,8 @@ export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   membership: defineTable("memberships", MembershipRecord),
   invitation: defineTable("invitations", InvitationRecord),
   api_key: defineTable("api_keys", ApiKey),
-  study_registration: { table: "studies", fields: ["id", "workspaceId", "createdBy", "createdAt"] },
+  study_registration: defineTable(
+    "studies",
+    Type.Pick(Study, ["id", "workspaceId", "createdBy", "createdAt"]),
+  ),
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { encodeEvent, getPreviousValues } from "@hazroom/audit-log/event";
 import { appendLeaf, joinHashes, type Frontier } from "@hazroom/audit-log/merkle";
 import { createIdConflictError } from "@hazroom/domain/errors";
@@ -10,11 +11,11 @@ import type {
 } from "@hazroom/domain/recordChange";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../database/connection";
-import type { AuditEventRow, LogHead } from "../../database/tables";
+import type { LogHead } from "../../database/tables";
 import { generateSalt, nodeCrypto } from "../../infrastructure/auditCrypto";
 import type { Actor } from "../access/actor";
 import { RECORD_TABLES } from "../records/recordTables";
-import { storeBatch } from "./batchRepository";
+import { storeBatch, type Batch, type EncodedEventRow } from "./batchRepository";
 import { getFrontier, signHead, verifyHead } from "./headSignature";
 import { findIdUses, type EventSummary } from "./logRepository";
 
@@ -130,7 +131,7 @@ export abstract class LogWriter<Types extends RecordType> {
       record.number = lastNumbers[recordType];
     }
     const reason = change.reason ?? null;
-    this.pendingEvents.push({ ...options, recordType, action, record, previous, reason });
+    this.pendingEvents.push({ recordType, action, record, previous, reason, ...options });
     return record as RecordByType[Change["recordType"]];
   }
 
@@ -138,33 +139,49 @@ export abstract class LogWriter<Types extends RecordType> {
   async flush(): Promise<void> {
     if (this.sequence === 0) throw new Error(`new log ${this.head.id} has no creation event`);
 
-    for (let index = 0; index < this.pendingEvents.length; index += this.eventsPerStatement) {
-      const batch = this.pendingEvents.slice(index, index + this.eventsPerStatement);
-      const events = batch.map((event) => this.addLeaf(event));
-      const head = {
-        ...this.head,
-        treeSize: this.frontier.size,
-        subtreeHashes: joinHashes(this.frontier.hashes),
-        lastEventAt: this.at,
-      };
-      const isLastBatch = this.frontier.size === this.sequence;
-      await storeBatch(this.transaction, {
-        events,
-        rowWrites: batch.map(({ recordType, record, previous, unloggedColumns }) => ({
-          recordType,
-          isInsert: previous === null,
-          row: unloggedColumns ? { ...unloggedColumns, ...record } : record,
-        })),
-        head: isLastBatch ? signHead(head, this.context.auditKeys) : head,
-      });
+    let batch = this.encodeNextBatch();
+    while (batch) {
+      // Once the statement has been sent, the next batch is encoded while PostgreSQL works.
+      [, batch] = await Promise.all([
+        storeBatch(this.transaction, batch),
+        setImmediate().then(() => this.encodeNextBatch()),
+      ]);
     }
   }
 
   /** Tells connected devices about the write. `runWrite` calls it after the commit. */
   abstract notifyMembers(): Promise<void> | void;
 
-  private addLeaf(event: PendingEvent): AuditEventRow {
-    const { id: logId, workspaceId, studyId } = this.head;
+  /** Returns null once every queued event is in the tree. Only the last batch's head is signed. */
+  private encodeNextBatch(): Batch | null {
+    const startIndex = this.frontier.size - this.head.treeSize;
+    const pendingEvents = this.pendingEvents.slice(
+      startIndex,
+      startIndex + this.eventsPerStatement,
+    );
+    if (pendingEvents.length === 0) return null;
+
+    const events = pendingEvents.map((event) => this.addLeaf(event));
+    const head = {
+      ...this.head,
+      treeSize: this.frontier.size,
+      subtreeHashes: joinHashes(this.frontier.hashes),
+      lastEventAt: this.at,
+    };
+    return {
+      events,
+      actorId: this.actor.id,
+      rowWrites: pendingEvents.map(({ recordType, record, previous, unloggedColumns }) => ({
+        recordType,
+        isInsert: previous === null,
+        row: unloggedColumns ? { ...unloggedColumns, ...record } : record,
+      })),
+      head: head.treeSize === this.sequence ? signHead(head, this.context.auditKeys) : head,
+    };
+  }
+
+  private addLeaf(event: PendingEvent): EncodedEventRow {
+    const { workspaceId, studyId } = this.head;
     const fields = {
       id: event.eventId ?? randomUUID(),
       sequence: this.frontier.size + 1,
@@ -190,15 +207,11 @@ export abstract class LogWriter<Types extends RecordType> {
     this.frontier = frontier;
     return {
       id: fields.id,
-      logId,
-      sequence: fields.sequence,
       action: fields.action,
-      actorId: fields.actorId,
       targetId: fields.targetId,
-      at: fields.at,
       envelope: encoded.envelopeText,
       payload: encoded.payloadText,
-      subtreeHashes: joinHashes(subtreeHashes),
+      subtreeHashes,
     };
   }
 }

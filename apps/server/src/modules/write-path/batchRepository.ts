@@ -8,6 +8,19 @@ type Row = Record<string, unknown>;
 
 export type RowWrite = { recordType: RecordType; isInsert: boolean; row: Row };
 
+export type EncodedEventRow = Pick<
+  AuditEventRow,
+  "id" | "action" | "targetId" | "envelope" | "payload"
+> & { subtreeHashes: Uint8Array[] };
+
+/** `events` are the last ones of the log that `head` describes, and have its `lastEventAt`. */
+export type Batch = {
+  rowWrites: RowWrite[];
+  events: EncodedEventRow[];
+  actorId: string | null;
+  head: LogHead;
+};
+
 /** Rows of one table that have the same operation and columns. */
 type RowGroup = { table: string; isInsert: boolean; columns: string[]; rows: Row[] };
 
@@ -45,25 +58,35 @@ function buildRowStatement({ table, isInsert, columns, rows }: RowGroup): RawBui
           WHERE target.id = source.id AND target.id = ANY(${rows.map((row) => row.id)})`;
 }
 
-function buildEventStatement(events: readonly AuditEventRow[]): RawBuilder<unknown> {
-  const rows = events.map((event) => ({
-    ...event,
-    subtreeHashes: `\\x${Buffer.from(event.subtreeHashes).toString("hex")}`,
-  }));
+/**
+ * Canonical JSON has no line break, so the texts travel as lines. Inside the JSON parameter they
+ * would have to be escaped here and parsed twice by PostgreSQL.
+ */
+function buildEventStatement({ events, actorId, head }: Batch): RawBuilder<unknown> {
+  const buildColumn = (getValue: (event: EncodedEventRow) => string): RawBuilder<unknown> =>
+    sql`string_to_array(${events.map(getValue).join("\n")}, E'\\n')`;
   return sql`
-    INSERT INTO audit_events
-    SELECT * FROM json_populate_recordset(NULL::audit_events, ${JSON.stringify(rows)})`;
+    INSERT INTO audit_events (
+      id, "logId", sequence, action, "actorId", "targetId", at, envelope, payload, "subtreeHashes"
+    )
+    SELECT id::uuid, ${head.id}, ${head.treeSize - events.length} + ordinality, action, ${actorId},
+      target_id::uuid, ${head.lastEventAt}, envelope, payload, decode(hashes, 'hex')
+    FROM unnest(
+      ${buildColumn(({ id }) => id)},
+      ${buildColumn(({ action }) => action)},
+      ${buildColumn(({ targetId }) => targetId)},
+      ${buildColumn(({ envelope }) => envelope)},
+      ${buildColumn(({ payload }) => payload)},
+      ${buildColumn(({ subtreeHashes }) => Buffer.concat(subtreeHashes).toString("hex"))}
+    ) WITH ORDINALITY AS event (id, action, target_id, envelope, payload, hashes)`;
 }
 
 /** Stores records, their events and the log's new head in one statement. */
-export async function storeBatch(
-  transaction: Transaction,
-  batch: { rowWrites: readonly RowWrite[]; events: readonly AuditEventRow[]; head: LogHead },
-): Promise<void> {
-  const { rowWrites, events, head } = batch;
+export async function storeBatch(transaction: Transaction, batch: Batch): Promise<void> {
+  const { rowWrites, head } = batch;
   const statements = [
     ...groupRowWrites(rowWrites).map(buildRowStatement),
-    buildEventStatement(events),
+    buildEventStatement(batch),
   ];
   const steps = statements.map(
     (statement, index) => sql`${sql.id(`step${index}`)} AS (${statement})`,

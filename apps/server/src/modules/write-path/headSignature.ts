@@ -51,6 +51,6 @@ export function signHead(head: LogHead, keys: AuditKeys): LogHead {
     keys.signer,
   );
   if (signedHeadByLogId.size >= MAX_CACHED_HEADS) signedHeadByLogId.clear();
-  signedHeadByLogId.set(head.id, { ...head, checkpoint, keys });
+  signedHeadByLogId.set(head.id, { keys, ...head, checkpoint });
   return { ...head, checkpoint };
 }

@@ -9,6 +9,7 @@ import {
 import { DomainError } from "@hazroom/domain/errors";
 import type { Study } from "@hazroom/domain/schemas/study";
 import { sql } from "kysely";
+import { createArrayParameter } from "../../database/arrayParameter";
 import type { Database, Transaction } from "../../database/connection";
 import type { AuditEventRow, LogHead } from "../../database/tables";
 import { nodeCrypto } from "../../infrastructure/auditCrypto";
@@ -86,7 +87,7 @@ export async function lockStudyHead(
   const { treeSize, subtreeHashes, checkpoint, lastEventAt, lastNumbers, ...columns } = rows[0];
   const { isMembershipActive, ...study } = columns;
   const owner = { id: studyId, studyId, workspaceId: study.workspaceId };
-  const head = { ...owner, treeSize, subtreeHashes, checkpoint, lastEventAt, lastNumbers };
+  const head = { treeSize, subtreeHashes, checkpoint, lastEventAt, lastNumbers, ...owner };
   return { head, study, isMembershipActive };
 }
 
@@ -97,14 +98,15 @@ export async function findIdUses(
 ): Promise<{ events: EventSummary[]; recordIds: string[] }> {
   type Row = { isRecordId: boolean } & (EventSummary | { id: string; logId: null });
   const { rows } = await sql<Row>`
-    SELECT candidate.id, event.*,
-      (SELECT true FROM audit_events WHERE "targetId" = candidate.id ORDER BY sequence LIMIT 1)
-        AS "isRecordId"
-    FROM unnest(${ids}::uuid[]) AS candidate (id)
+    SELECT * FROM unnest(${createArrayParameter(ids, "uuid")}) AS candidate (id)
     LEFT JOIN LATERAL (
       SELECT "logId", sequence, action, "actorId", "targetId"
       FROM audit_events WHERE id = candidate.id LIMIT 1
     ) AS event ON true
+    LEFT JOIN LATERAL (
+      SELECT true FROM audit_events WHERE "targetId" = candidate.id ORDER BY sequence LIMIT 1
+    ) AS record ("isRecordId") ON true
+    WHERE "logId" IS NOT NULL OR "isRecordId"
   `.execute(transaction);
   return {
     events: rows.filter((row) => row.logId !== null),

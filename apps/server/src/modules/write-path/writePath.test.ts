@@ -61,6 +61,23 @@ describe("appending", () => {
     expect(parking?.at).toBe(creation?.at);
   });
 
+  it("gives each event of a large batch its own salt, and stores its text unchanged", async () => {
+    const { admin, study } = await createStudyFixture(server);
+    const text = 'Line\nbreak\r\u2028, "quote", \\n, {NULL} and 🔒';
+    const mutations = Array.from({ length: 300 }, () => createParkMutation({ text }));
+
+    await sendMutations(admin, study.id, mutations);
+
+    const payloads = (await listEvents(server, study.id)).slice(1).map(({ payload }) => payload);
+    const salts = payloads.map(({ salt }) => salt).filter((salt) => /^[0-9a-f]{32}$/.test(salt));
+    expect(new Set(salts).size).toBe(300);
+    expect(new Set(payloads.map(({ record }) => record.text))).toEqual(new Set([text]));
+    expect(await verifyStoredLog(server.context, { kind: "study", id: study.id })).toEqual({
+      eventCount: 301,
+      failures: [],
+    });
+  });
+
   it("stores nothing when a later statement of a write fails", async () => {
     const { admin, study } = await createStudyFixture(server);
 
@@ -217,12 +234,15 @@ describe("SQL from outside the write path", () => {
 it.each(
   Object.entries(RECORD_TABLES).filter(([recordType]) => recordType !== "study_registration"),
 )(
-  "logs every column of a %s except email addresses and secrets",
-  async (_recordType, { table, fields }) => {
+  "logs every column of a %s except email addresses and secrets, and knows its times",
+  async (_recordType, { table, fields, timeFields }) => {
     const tables = await server.context.database.introspection.getTables();
-    const columns = tables.find(({ name }) => name === table)?.columns.map(({ name }) => name);
+    const columns = tables.find(({ name }) => name === table)?.columns ?? [];
+    const names = columns.map(({ name }) => name);
+    const timeColumns = columns.filter(({ dataType }) => dataType === "timestamptz");
 
-    expect(columns?.filter((name) => !["email", "secretHash"].includes(name)).sort()).toEqual(
+    expect(timeColumns.map(({ name }) => name).sort()).toEqual([...timeFields].sort());
+    expect(names.filter((name) => !["email", "secretHash"].includes(name)).sort()).toEqual(
       [...fields].sort(),
     );
   },
