@@ -3,9 +3,13 @@ import { verifyConsistencyProof } from "@hazroom/audit-log/proof";
 import type { StudyChanges } from "@hazroom/domain/schemas/changes";
 import { expect, it } from "vitest";
 import { getBody, type ApiClient } from "../../../test/apiClient";
+import { createEvidenceFixture } from "../../../test/audit/evidenceFixture";
 import { createParkMutation, createStudyFixture, sendMutations } from "../../../test/fixtures";
+import { addSuggestion } from "../../../test/suggestions/reviewFixtures";
 import { useTestServer } from "../../../test/testServer";
+import { readSnapshot } from "../../database/connection";
 import { nodeCrypto } from "../../infrastructure/auditCrypto";
+import { loadStudySnapshot } from "../records/repository";
 
 const server = useTestServer();
 
@@ -28,6 +32,27 @@ it("returns the current version of each record that changed after the cursor", a
     study: null,
     sessions: [],
     questions: [{ id: questionId, state: "answered", lastSequence: 4, node: null }],
+  });
+});
+
+it("serialises times, dates, arrays, objects and fractions as the server reads them", async () => {
+  const { admin, studyId, drawing } = await createEvidenceFixture(server);
+  const region = { x: 0.1, y: 1e-7, width: 1 / 3, height: 0.5 };
+  server.setTime(new Date(Math.ceil(Date.now() / 1_000) * 1_000));
+  await addSuggestion(admin, studyId, {
+    text: '"圧"\n\\🔒',
+    confidence: 0.1 + 0.2,
+    drawingId: drawing.id,
+    region,
+  });
+
+  expect(await fetchChanges(admin, studyId)).toEqual({
+    ...(await readSnapshot(server.context.database, (transaction) =>
+      loadStudySnapshot(transaction, studyId),
+    )),
+    hasMore: false,
+    checkpoint: expect.any(String),
+    consistencyProof: null,
   });
 });
 

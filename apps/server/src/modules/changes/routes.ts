@@ -1,9 +1,10 @@
 import { StudyChanges } from "@hazroom/domain/schemas/changes";
+import type { FastifyReply } from "fastify";
 import Type from "typebox";
 import type { ServerContext } from "../../context";
 import type { ApiServer } from "../../http/apiServer";
 import { IdParams } from "../../http/schemas";
-import { getChanges } from "./service";
+import { getChangesJson } from "./service";
 
 const ChangesQuery = Type.Object({
   afterSequence: Type.Optional(
@@ -19,8 +20,6 @@ export function registerChangesRoutes(server: ApiServer, context: ServerContext)
     "/studies/:id/changes",
     {
       config: { access: { scope: "study" } },
-      // A row has exactly its record's fields, and for a large page the native serialiser is faster.
-      serializerCompiler: () => (changes) => JSON.stringify(changes),
       schema: {
         summary: "Read the records that changed after a sequence",
         tags: ["Studies"],
@@ -29,6 +28,10 @@ export function registerChangesRoutes(server: ApiServer, context: ServerContext)
         response: { 200: StudyChanges },
       },
     },
-    (request) => getChanges(context, request.params.id, request.query),
+    async (request, reply) => {
+      const json = await getChangesJson(context, request.params.id, request.query);
+      // Fastify sends bytes as they are, but types the payload by the response schema.
+      return (reply as FastifyReply).type("application/json; charset=utf-8").send(json);
+    },
   );
 }

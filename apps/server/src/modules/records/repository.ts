@@ -5,21 +5,20 @@ import {
   type StudyRecordType,
 } from "@hazroom/domain/recordChange";
 import type { StudyCollections, StudySnapshot } from "@hazroom/domain/schemas/changes";
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
 import type { Database, Transaction } from "../../database/connection";
 import { getLogHead } from "../write-path/logRepository";
 import { RECORD_TABLES } from "./recordTables";
 
-/** Lists a study's records of one type that satisfy `condition`, in the order of their last change. */
+/** Lists a study's records of one type, in the order of their last change. */
 export async function listRecords<Type extends StudyRecordType>(
   database: Database,
   recordType: Type,
   studyId: string,
-  condition: RawBuilder<unknown> = sql`true`,
 ): Promise<StudyRecordByType[Type][]> {
   const { rows } = await sql<StudyRecordByType[Type]>`
     SELECT * FROM ${sql.table(RECORD_TABLES[recordType].table)}
-    WHERE ${sql.ref(recordType === "study" ? "id" : "studyId")} = ${studyId} AND (${condition})
+    WHERE ${sql.ref(recordType === "study" ? "id" : "studyId")} = ${studyId}
     ORDER BY "lastSequence"
   `.execute(database);
   return rows;
@@ -66,25 +65,18 @@ export async function getRecord<Type extends StudyRecordType>(
   return record;
 }
 
-/** Builds every collection of a study from the records that `loadRecords` gives for its type. */
-export async function loadCollections(
-  loadRecords: (recordType: StudyRecordType) => Promise<unknown[]>,
-): Promise<StudyCollections> {
-  const collections: Record<string, unknown[]> = {};
-  for (const [collection, recordType] of Object.entries(RECORD_TYPE_BY_COLLECTION)) {
-    collections[collection] = await loadRecords(recordType);
-  }
-  return collections as StudyCollections;
-}
-
 /** `transaction` must be repeatable-read or hold the study's log lock. */
 export async function loadStudySnapshot(
   transaction: Transaction,
   studyId: string,
 ): Promise<StudySnapshot> {
+  const collections: Record<string, unknown[]> = {};
+  for (const [collection, recordType] of Object.entries(RECORD_TYPE_BY_COLLECTION)) {
+    collections[collection] = await listRecords(transaction, recordType, studyId);
+  }
   return {
     study: await getRecord(transaction, "study", studyId, studyId),
     sequence: (await getLogHead(transaction, studyId)).treeSize,
-    ...(await loadCollections((recordType) => listRecords(transaction, recordType, studyId))),
+    ...(collections as StudyCollections),
   };
 }
