@@ -121,14 +121,26 @@ export class LogVerifier {
     }
   }
 
+  /** The last check. Inspects `concurrency` files at a time, and keeps their faults in order. */
   async checkFiles(
     inspectFile: FileInspector,
     ignoredRecordTypes: readonly string[] = [],
+    concurrency = 1,
   ): Promise<void> {
-    for (const logged of this.loggedRecords.values()) {
+    const entries = [...this.loggedRecords.values()].flatMap((logged) => {
       const file = ignoredRecordTypes.includes(logged.recordType) ? null : getLoggedFile(logged);
-      const fault = file && (await inspectFile(file));
-      if (fault) this.failRecord(fault, logged);
+      return file ? { logged, file } : [];
+    });
+    // Reading files causes many garbage collections, each of which would visit every record.
+    this.loggedRecords.clear();
+    this.comparedRecordKeys.clear();
+    for (let index = 0; index < entries.length; index += concurrency) {
+      const inspections = entries
+        .slice(index, index + concurrency)
+        .map(async ({ logged, file }) => ({ logged, fault: await inspectFile(file) }));
+      for (const { logged, fault } of await Promise.all(inspections)) {
+        if (fault) this.failRecord(fault, logged);
+      }
     }
   }
 

@@ -1,5 +1,5 @@
-import { createWriteStream, existsSync } from "node:fs";
-import { rm } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { rm, writeFile } from "node:fs/promises";
 import { ExportRequest } from "@hazroom/domain/schemas/export";
 import type { Command } from "commander";
 import { ConfigurationError } from "../configurationError";
@@ -32,8 +32,9 @@ export function registerExportStudyCommand(program: Command): void {
           requestedAt: context.now().toISOString(),
         };
         try {
-          const output = createWriteStream(outputPath, { flags: "wx", mode: 0o600 });
-          const file = await renderExport(context, request, output);
+          const file = await renderExport(context, request, (content) =>
+            writeFile(outputPath, content, { flag: "wx", mode: 0o600 }),
+          );
           console.log(
             `Wrote ${outputPath}: ${file.snapshotSequence} events, SHA-256 ${file.sha256}`,
           );

@@ -13,7 +13,7 @@ type WorkerMessage<Result> = { result: Result } | { error: ErrorBody };
 type WorkerProfile = {
   limitConcurrency: LimitFunction;
   timeoutMs: number;
-  heapFlag: string;
+  heapFlags: string[];
   /** Defaults to the server's. */
   environment?: Record<string, string | undefined>;
   isLowPriority?: boolean;
@@ -22,21 +22,24 @@ type WorkerProfile = {
 const REQUEST_PROFILE: WorkerProfile = {
   limitConcurrency: pLimit(2),
   timeoutMs: 90_000,
-  heapFlag: "--max-old-space-size=512",
+  heapFlags: ["--max-old-space-size=512"],
+};
+
+const JOB_PROFILE: WorkerProfile = {
+  // JOB_CONCURRENCY bounds these.
+  limitConcurrency: pLimit(Infinity),
+  timeoutMs: 30 * 60_000,
+  heapFlags: [],
+  isLowPriority: true,
 };
 
 const PROFILES = {
   request: REQUEST_PROFILE,
   // A file parser must not inherit the signing key or the database's address.
   parser: { ...REQUEST_PROFILE, environment: { TMPDIR: process.env.TMPDIR } },
-  job: {
-    // JOB_CONCURRENCY bounds these.
-    limitConcurrency: pLimit(Infinity),
-    timeoutMs: 30 * 60_000,
-    // By default V8 lets the heap reach four times its live size before it collects.
-    heapFlag: "--heap-growing-percent=25",
-    isLowPriority: true,
-  },
+  job: JOB_PROFILE,
+  // By default V8 lets the heap reach four times its live size before it collects.
+  renderer: { ...JOB_PROFILE, heapFlags: ["--heap-growing-percent=25"] },
 };
 
 type WorkerTask = {
@@ -61,7 +64,7 @@ function forkWorker<Result>(task: WorkerTask, profile: WorkerProfile): Promise<R
   const { entry, input, file, signal, limitError } = task;
   return new Promise((resolve, reject) => {
     const child = fork(entry.path, {
-      execArgv: [...entry.execArgv, profile.heapFlag],
+      execArgv: [...entry.execArgv, ...profile.heapFlags],
       env: profile.environment,
       serialization: "advanced",
       stdio: ["ignore", "ignore", "pipe", "ipc", file?.fd ?? "ignore"],

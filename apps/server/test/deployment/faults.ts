@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { mkdir, rename, symlink, writeFile } from "node:fs/promises";
+import { mkdir, rename, rm, symlink, writeFile } from "node:fs/promises";
 import { connect, createServer, type AddressInfo } from "node:net";
 import path from "node:path";
 import { pipeline } from "node:stream";
@@ -24,13 +24,14 @@ export async function startSmtpRelay(smtpUrl: string) {
   };
 }
 
-/** Makes the file store a symbolic link, which an outage points at a regular file. */
+/** Makes the empty file store a symbolic link, which an outage points at a regular file. */
 export async function createSwitchableFileStore(dataDirectory: string) {
   const resolvePath = (name: string): string => path.join(dataDirectory, name);
   async function setAvailable(isAvailable: boolean): Promise<void> {
     await symlink(isAvailable ? "available" : "unavailable", resolvePath("link"));
     await rename(resolvePath("link"), resolvePath("files"));
   }
+  await rm(resolvePath("files"), { recursive: true, force: true });
   await mkdir(resolvePath("available"));
   await writeFile(resolvePath("unavailable"), "");
   await setAvailable(true);

@@ -6,7 +6,7 @@ export type OpenedFile = { stream: Readable; byteCount: number };
 /** Holds photos, drawings and exports. A key is a relative path that the server generates. */
 export type FileStorage = {
   /** Replaces the file atomically, and resolves once it is durable. */
-  writeFile: (key: string, source: Uint8Array | OpenedFile) => Promise<void>;
+  writeFile: (key: string, content: Uint8Array | AsyncIterable<Uint8Array>) => Promise<void>;
   /** Returns null if no file has `key`. */
   openFile: (key: string) => Promise<OpenedFile | null>;
   /** Succeeds if no file has `key`. */

@@ -56,12 +56,11 @@ export function createDirectoryStorage(directory: string): FileStorage {
   }
 
   return {
-    async writeFile(key, source) {
+    async writeFile(key, content) {
       const filePath = resolveKey(key);
       const temporaryPath = `${filePath}.${randomUUID()}${PARTIAL_FILE_SUFFIX}`;
       await createDurableDirectory(path.dirname(filePath));
       try {
-        const content = source instanceof Uint8Array ? source : source.stream;
         await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
         await rename(temporaryPath, filePath);
       } catch (error) {
@@ -76,8 +75,9 @@ export function createDirectoryStorage(directory: string): FileStorage {
       if (handle === null) return null;
       try {
         const { size } = await handle.stat();
-        const highWaterMark = Math.min(size + 1, MAX_READ_BYTES);
-        return { stream: handle.createReadStream({ highWaterMark }), byteCount: size };
+        // Given the end, the stream neither copies its last chunk nor reads again to find no more.
+        const options = { end: Math.max(size - 1, 0), highWaterMark: MAX_READ_BYTES };
+        return { stream: handle.createReadStream(options), byteCount: size };
       } catch (error) {
         await handle.close();
         throw error;

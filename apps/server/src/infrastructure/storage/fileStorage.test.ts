@@ -7,16 +7,12 @@ import { buffer } from "node:stream/consumers";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { waitUntil } from "../../../test/waitUntil";
 import { createFileStorage, type StorageSettings } from "./createFileStorage";
-import type { FileStorage, OpenedFile } from "./FileStorage";
+import type { FileStorage } from "./FileStorage";
 
 type StorageFixture = { settings: StorageSettings; failingSettings: StorageSettings };
 
 const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "hazroom-storage-"));
 afterAll(() => rm(temporaryDirectory, { recursive: true }));
-
-function createSource(bytes: Buffer): OpenedFile {
-  return { stream: Readable.from(bytes), byteCount: bytes.length };
-}
 
 async function createDirectoryFixture(): Promise<StorageFixture> {
   const regularFilePath = path.join(temporaryDirectory, randomUUID());
@@ -71,7 +67,7 @@ describe.each(storageCases)("$kind file storage", ({ createFixture }) => {
     const largeBytes = randomBytes(12_000_000);
 
     await storage.writeFile("studies/a/small.jpg", smallBytes);
-    await storage.writeFile("studies/a/large.zip", createSource(largeBytes));
+    await storage.writeFile("studies/a/large.zip", Readable.from(largeBytes));
 
     expect(await readBytes("studies/a/small.jpg")).toEqual(smallBytes);
     expect((await readBytes("studies/a/large.zip"))?.equals(largeBytes)).toBe(true);
@@ -113,7 +109,7 @@ describe.each(storageCases)("$kind file storage", ({ createFixture }) => {
       yield Buffer.alloc(500);
       throw new Error("read failed");
     }
-    const source = { stream: Readable.from(generateChunks()), byteCount: 1_000 };
+    const source = Readable.from(generateChunks());
 
     await expect(storage.writeFile("studies/e/file.jpg", source)).rejects.toThrow();
 
@@ -128,7 +124,7 @@ describe.each(storageCases)("$kind file storage", ({ createFixture }) => {
     await expect(failingStorage.listKeys(key)).rejects.toMatchObject(expectedError);
     await expect(failingStorage.deleteFile(key)).rejects.toMatchObject(expectedError);
     await expect(
-      failingStorage.writeFile(key, createSource(randomBytes(1_000_000))),
+      failingStorage.writeFile(key, Readable.from(randomBytes(1_000_000))),
     ).rejects.toMatchObject(expectedError);
   });
 });
@@ -146,7 +142,7 @@ it("deletes the partial file of a write that stopped, and no other file", async 
   const listKeys = () => storage.listKeys("studies/f/");
   await storage.writeFile("studies/f/complete.jpg", Buffer.from("image"));
   const stream = new PassThrough();
-  const stalledWrite = storage.writeFile("studies/f/partial.jpg", { stream, byteCount: 5 });
+  const stalledWrite = storage.writeFile("studies/f/partial.jpg", stream);
   await waitUntil(async () => (await listKeys()).length === 2);
 
   await storage.deletePartialFiles(new Date(Date.now() - 3_600_000));

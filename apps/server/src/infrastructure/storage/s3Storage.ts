@@ -1,3 +1,4 @@
+import { writeFile } from "node:fs/promises";
 import type { Readable } from "node:stream";
 import {
   DeleteObjectCommand,
@@ -7,6 +8,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from "@aws-sdk/client-s3";
+import { openTemporaryFile } from "../temporaryFile";
 import type { FileStorage } from "./FileStorage";
 
 export type S3Settings = {
@@ -39,17 +41,23 @@ export function createS3Storage(settings: S3Settings): FileStorage {
   });
 
   return {
-    async writeFile(key, source) {
-      if (source instanceof Uint8Array) {
-        await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: source }));
+    async writeFile(key, content) {
+      if (content instanceof Uint8Array) {
+        await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content }));
         return;
       }
-      const { stream, byteCount } = source;
-      const input = { Bucket: bucket, Key: key, Body: stream, ContentLength: byteCount };
-      // The SDK does not listen for a body's errors.
-      const controller = new AbortController();
-      stream.on("error", (error) => controller.abort(error));
-      await client.send(new PutObjectCommand(input), { abortSignal: controller.signal });
+      // PutObject needs the length in advance.
+      const file = await openTemporaryFile();
+      try {
+        await writeFile(file, content);
+        const { size } = await file.stat();
+        const stream = file.createReadStream({ start: 0 });
+        await client.send(
+          new PutObjectCommand({ Bucket: bucket, Key: key, Body: stream, ContentLength: size }),
+        );
+      } finally {
+        await file.close();
+      }
     },
 
     async openFile(key) {

@@ -7,7 +7,7 @@ import { compareFileHash, type FileFault, type LoggedFile } from "@hazroom/audit
 import { LogVerifier } from "@hazroom/audit-log/logVerifier";
 import { isFrontierOf, splitHashes } from "@hazroom/audit-log/merkle";
 import type { RecordType } from "@hazroom/domain/recordChange";
-import type { ServerContext } from "../../context";
+import type { ReadContext } from "../../createReadContext";
 import { readSnapshot, type Transaction } from "../../database/connection";
 import type { LogHead } from "../../database/tables";
 import { nodeCrypto } from "../../infrastructure/auditCrypto";
@@ -20,8 +20,9 @@ import { findLogHead, type LogReference, streamLoggedRecords } from "./verificat
 /** Filters read these columns, so altering one would hide an event from the timeline. */
 const ENVELOPE_COLUMNS = ["id", "sequence", "action", "actorId", "targetId", "at"] as const;
 const ERASING_ACTIONS = "photo.redacted,export.erased";
+const FILE_CONCURRENCY = 8;
 
-type VerificationResult = { eventCount: number; failures: VerificationFailure[] };
+export type VerificationResult = { eventCount: number; failures: VerificationFailure[] };
 
 /** Exactly the records of a study's log have a `lastSequence`. */
 function listRecordTypes({ kind }: LogReference): RecordType[] {
@@ -50,7 +51,7 @@ async function checkEvents(
 
 function checkHead(
   verifier: LogVerifier,
-  { auditKeys: { verifierKeys } }: ServerContext,
+  { auditKeys: { verifierKeys } }: ReadContext,
   log: LogReference,
   head: LogHead | undefined,
 ): void {
@@ -65,6 +66,30 @@ function checkHead(
   if (!isFrontierOf(frontier, checkpoint, nodeCrypto)) {
     addFailure(verifier.failures, { code: "head_mismatch" });
   }
+}
+
+/** Checks the events, their tree and its signature. */
+export async function checkLog(
+  verifier: LogVerifier,
+  context: ReadContext,
+  transaction: Transaction,
+  log: LogReference,
+): Promise<void> {
+  await checkEvents(verifier, transaction, log.id);
+  checkHead(verifier, context, log, await findLogHead(transaction, log.id));
+}
+
+async function checkRecords(
+  verifier: LogVerifier,
+  transaction: Transaction,
+  log: LogReference,
+): Promise<void> {
+  for (const recordType of listRecordTypes(log)) {
+    for await (const records of streamLoggedRecords(transaction, log, recordType)) {
+      for (const record of records) verifier.checkRecord(recordType, record);
+    }
+  }
+  verifier.checkMissingRecords();
 }
 
 async function hashStoredFile(fileStorage: FileStorage, key: string): Promise<string | null> {
@@ -90,29 +115,24 @@ async function inspectStoredFile(
  * writes nothing.
  */
 export async function verifyStoredLog(
-  context: ServerContext,
+  context: ReadContext,
   log: LogReference,
   signal?: AbortSignal,
 ): Promise<VerificationResult> {
   const { database, fileStorage } = context;
   const verifier = new LogVerifier(log.id, nodeCrypto);
   await readSnapshot(database, async (transaction) => {
-    await checkEvents(verifier, transaction, log.id);
-    checkHead(verifier, context, log, await findLogHead(transaction, log.id));
-    for (const recordType of listRecordTypes(log)) {
-      for await (const records of streamLoggedRecords(transaction, log, recordType)) {
-        for (const record of records) verifier.checkRecord(recordType, record);
-      }
-    }
-    verifier.checkMissingRecords();
+    await checkLog(verifier, context, transaction, log);
+    await checkRecords(verifier, transaction, log);
   });
 
   const { eventCount, failures } = verifier;
   const isSnapshotValid = failures.length === 0;
-  await verifier.checkFiles((file) => {
+  function inspectFile(file: LoggedFile): Promise<FileFault | null> {
     signal?.throwIfAborted();
     return inspectStoredFile(fileStorage, file);
-  });
+  }
+  await verifier.checkFiles(inspectFile, [], FILE_CONCURRENCY);
   // Files are outside the snapshot, so a redaction made since then may have erased one rightfully.
   if (isSnapshotValid && failures.some(({ code }) => code === "file_missing")) {
     const filter = { afterSequence: eventCount, action: ERASING_ACTIONS };

@@ -13,7 +13,7 @@ export const FILE_TYPES: Record<ExportFormat, { extension: string; mediaType: st
   bundle: { extension: "zip", mediaType: "application/zip" },
 };
 
-/** Each attempt appends its file's hash to this prefix, so two attempts never share a key. */
+/** Each attempt appends a random id to this prefix, so two attempts never share a key. */
 export function getExportKeyPrefix({ studyId, exportId }: ExportReference): string {
   return `studies/${studyId}/exports/${exportId}-`;
 }

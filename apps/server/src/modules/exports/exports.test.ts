@@ -1,18 +1,16 @@
 import { createHash, randomUUID } from "node:crypto";
-import { afterEach, beforeAll, describe, expect, it, vi } from "vitest";
+import { beforeAll, describe, expect, it, vi } from "vitest";
 import { getBody } from "../../../test/apiClient";
 import { createExport, readPdf, waitForExport } from "../../../test/exports/exportClient";
 import { addMember, createStudy, createStudyFixture, listEvents } from "../../../test/fixtures";
 import { createJpeg, createPhotoForm } from "../../../test/photoFixtures";
 import { useTestServer } from "../../../test/testServer";
+import { runWorkerTask } from "../../infrastructure/workerTask";
 import { setSubscription } from "../entitlements/service";
 
-const server = useTestServer();
+vi.mock("../../infrastructure/workerTask", { spy: true });
 
-afterEach(() => {
-  server.setTime(null);
-  vi.restoreAllMocks();
-});
+const server = useTestServer();
 
 function listExportKeys(studyId: string) {
   return server.context.fileStorage.listKeys(`studies/${studyId}/exports/`);
@@ -128,10 +126,10 @@ it("erases the exports that hold a redacted photo, and keeps the others", async 
 it("renders again when a photo is redacted after the snapshot was read", async () => {
   const { admin, study, uploadPhoto, redactPhoto } = await createPhotoFixture();
   const photo = await uploadPhoto();
-  const { writeFile } = server.context.fileStorage;
-  vi.spyOn(server.context.fileStorage, "writeFile").mockImplementationOnce(async (key, source) => {
+  vi.mocked(runWorkerTask).mockImplementationOnce(async (task) => {
+    const file = await runWorkerTask(task);
     await redactPhoto(photo);
-    await writeFile(key, source);
+    return file;
   });
 
   const record = await createExport(admin, study.id);

@@ -1,7 +1,5 @@
 import { createHash } from "node:crypto";
-import type { WriteStream } from "node:fs";
 import { PassThrough, type Writable } from "node:stream";
-import { pipeline } from "node:stream/promises";
 import type { ExportFormat } from "@hazroom/domain/schemas/export";
 import type { ReadContext } from "../../createReadContext";
 import { readSnapshot } from "../../database/connection";
@@ -9,6 +7,8 @@ import { loadReportData, type ReportRequest } from "./reportData";
 
 export type RenderRequest = ReportRequest & { format: ExportFormat };
 export type RenderedFile = { sha256: string; byteCount: number; snapshotSequence: number };
+
+const OUTPUT_BUFFER_BYTES = 512 * 1_024;
 
 /** Writes the export to `output`, and returns the log size of the one snapshot that it read. */
 async function writeExport(
@@ -45,17 +45,30 @@ async function writeExport(
   return data.sequence;
 }
 
-/** Renders an export into `file`, and closes it. */
+/** Renders an export while `storeContent` consumes it. */
 export async function renderExport(
   context: ReadContext,
   request: RenderRequest,
-  file: WriteStream,
+  storeContent: (content: AsyncIterable<Buffer>) => Promise<void>,
 ): Promise<RenderedFile> {
+  const output = new PassThrough({ highWaterMark: OUTPUT_BUFFER_BYTES });
   const hash = createHash("sha256");
-  const output = new PassThrough().on("data", (chunk: Buffer) => hash.update(chunk));
-  const [, snapshotSequence] = await Promise.all([
-    pipeline(output, file),
+  let byteCount = 0;
+
+  async function* readContent(): AsyncIterable<Buffer> {
+    // Destroying `output` would make the renderer's error hide that of the store.
+    for await (const chunk of output.iterator({
+      destroyOnReturn: false,
+    }) as AsyncIterable<Buffer>) {
+      hash.update(chunk);
+      byteCount += chunk.length;
+      yield chunk;
+    }
+  }
+
+  const [snapshotSequence] = await Promise.all([
     writeExport(context, request, output),
-  ]);
-  return { sha256: hash.digest("hex"), byteCount: file.bytesWritten, snapshotSequence };
+    storeContent(readContent()),
+  ]).finally(() => output.destroy());
+  return { sha256: hash.digest("hex"), byteCount, snapshotSequence };
 }

@@ -1,14 +1,14 @@
-import { createWriteStream } from "node:fs";
 import { createReadContext } from "../../createReadContext";
 import { rethrowDatabaseError } from "../../database/errors";
-import { serveWorkerTask, WORKER_FILE } from "../../infrastructure/workerTask";
+import { serveWorkerTask } from "../../infrastructure/workerTask";
 import type { Settings } from "../../settings";
 import { renderExport, type RenderRequest } from "./renderExport";
 
-type RenderTask = { settings: Settings; request: RenderRequest };
+type RenderTask = { settings: Settings; request: RenderRequest; fileKey: string };
 
-await serveWorkerTask(async ({ settings, request }: RenderTask) => {
+await serveWorkerTask(async ({ settings, request, fileKey }: RenderTask) => {
   const context = await createReadContext(settings);
-  const output = createWriteStream("", WORKER_FILE);
-  return renderExport(context, request, output).catch(rethrowDatabaseError);
+  return renderExport(context, request, (content) =>
+    context.fileStorage.writeFile(fileKey, content),
+  ).catch(rethrowDatabaseError);
 });

@@ -1,14 +1,15 @@
-import { DomainError } from "@hazroom/domain/errors";
-import { afterEach, expect, it, vi } from "vitest";
+import { expect, it, vi } from "vitest";
 import { getBody } from "../../../test/apiClient";
+import { createSwitchableFileStore } from "../../../test/deployment/faults";
 import { createStudyFixture } from "../../../test/fixtures";
 import { useTestServer } from "../../../test/testServer";
+import { runWorkerTask } from "../../infrastructure/workerTask";
 import { RENDER_EXPORT_JOB } from "./renderJob";
+
+vi.mock("../../infrastructure/workerTask", { spy: true });
 
 const server = useTestServer({ environment: { JOB_CONCURRENCY: "0" } });
 const FAILED_EXPORT = { state: "failed", errorCode: "render_failed", downloadUrl: null };
-
-afterEach(() => vi.restoreAllMocks());
 
 /** Requests an export. The result runs one attempt of its job, and returns the export. */
 async function requestExport() {
@@ -21,23 +22,21 @@ async function requestExport() {
   };
 }
 
-function failNextWrite(error: Error): void {
-  vi.spyOn(server.context.fileStorage, "writeFile").mockRejectedValueOnce(error);
-}
-
 it("outlasts many kills, a shutdown and an outage of the file store", async () => {
   const runAttempt = await requestExport();
+  const fileStore = await createSwitchableFileStore(server.dataDirectory);
 
   await expect(runAttempt(20, AbortSignal.abort())).rejects.toThrow("aborted");
-  failNextWrite(new DomainError("unavailable", "the file store is down"));
-  await expect(runAttempt(21)).rejects.toThrow("the file store is down");
+  await fileStore.setAvailable(false);
+  await expect(runAttempt(21)).rejects.toMatchObject({ code: "unavailable" });
+  await fileStore.setAvailable(true);
 
   expect(await runAttempt(22)).toMatchObject({ state: "ready" });
 });
 
 it("fails when its fourth attempt has an error that is no outage", async () => {
   const runAttempt = await requestExport();
-  failNextWrite(new TypeError("unexpected"));
+  vi.mocked(runWorkerTask).mockRejectedValueOnce(new TypeError("unexpected"));
 
   expect(await runAttempt(4)).toMatchObject(FAILED_EXPORT);
 });

@@ -1,9 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { DomainError } from "@hazroom/domain/errors";
 import type { ExportRecord } from "@hazroom/domain/schemas/export";
 import type { ServerContext } from "../../context";
 import { isDatabaseUnavailable } from "../../database/errors";
 import { enqueueJob, type Job } from "../../infrastructure/jobs/job";
-import { openTemporaryFile } from "../../infrastructure/temporaryFile";
 import { resolveWorkerEntry } from "../../infrastructure/workerEntry";
 import { runWorkerTask } from "../../infrastructure/workerTask";
 import { getRecord } from "../records/repository";
@@ -21,7 +21,6 @@ import { hasRedactionAfter } from "./repository";
 const MAX_RENDER_ATTEMPTS = 4;
 /** Outlasts about ten minutes of outages and kills. The job then retries to record the failure. */
 const MAX_INTERRUPTED_ATTEMPTS = 22;
-const COPY_BUFFER_BYTES = 512 * 1_024;
 
 type StoredFile = RenderedFile & { fileKey: string };
 
@@ -30,23 +29,15 @@ async function renderToStorage(
   record: ExportRecord,
   signal: AbortSignal,
 ): Promise<StoredFile> {
-  const file = await openTemporaryFile();
-  try {
-    const rendered = await runWorkerTask<RenderedFile>({
-      entry: resolveWorkerEntry(import.meta.url, "renderExport.worker"),
-      profile: "job",
-      input: { settings: context.settings, request: record },
-      file,
-      signal,
-    });
-    const keyPrefix = getExportKeyPrefix({ studyId: record.studyId, exportId: record.id });
-    const fileKey = `${keyPrefix}${rendered.sha256}.${FILE_TYPES[record.format].extension}`;
-    const stream = file.createReadStream({ start: 0, highWaterMark: COPY_BUFFER_BYTES });
-    await context.fileStorage.writeFile(fileKey, { stream, byteCount: rendered.byteCount });
-    return { ...rendered, fileKey };
-  } finally {
-    await file.close();
-  }
+  const keyPrefix = getExportKeyPrefix({ studyId: record.studyId, exportId: record.id });
+  const fileKey = `${keyPrefix}${randomUUID()}.${FILE_TYPES[record.format].extension}`;
+  const file = await runWorkerTask<RenderedFile>({
+    entry: resolveWorkerEntry(import.meta.url, "renderExport.worker"),
+    profile: "renderer",
+    input: { settings: context.settings, request: record, fileKey },
+    signal,
+  });
+  return { ...file, fileKey };
 }
 
 function isOutage(error: Error): boolean {

@@ -20,6 +20,8 @@ export async function decodePhoto(bytes: Buffer): Promise<DecodedPhoto> {
   const { default: sharp } = await import("sharp");
   // Each file is read once, so libvips's cache would only hold memory.
   sharp.cache(false);
+  // Decoding a JPEG is sequential, so more threads for one photo only add overhead.
+  sharp.concurrency(1);
   const image = sharp(bytes, { failOn: "warning", autoOrient: true, limitInputPixels: false });
   const { width, height } = (await image.metadata().catch(throwInvalidImageError)).autoOrient;
   if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
