@@ -26,13 +26,13 @@ export function ListDetailLayout({
   onCloseDetail,
   placeholder,
 }: ListDetailLayoutProps): ReactNode {
-  const { isExpanded, hasLargeText } = useLayout();
+  const { isExpanded, listPaneWidth } = useLayout();
   const paddingBottom = useBottomInset();
   const isListCovered = !isExpanded && isDetailOpen && Boolean(detail);
 
   return (
     <View style={[styles.layout, !isExpanded && styles.singlePane]}>
-      <View style={isExpanded ? { width: hasLargeText ? 440 : 360 } : styles.fill}>
+      <View style={isExpanded ? { width: listPaneWidth } : styles.fill}>
         <Layer isHidden={isListCovered}>{list}</Layer>
       </View>
       {(isExpanded || isListCovered) && (

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Animated, View } from "react-native";
 import { createStyles } from "../theme/createStyles";
 import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
+import { useLayout } from "../theme/useLayout";
 import { useAnimatedTransition } from "./animation";
 import { DISABLED_STYLE } from "./buttonColors";
 import { playSelectionHaptic } from "./haptics";
@@ -27,6 +28,7 @@ export function Switch({
   isDisabled,
 }: SwitchProps): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const position = useAnimatedTransition(value ? 1 : 0, { durationMs: 140 });
   const transform = [
     { translateX: position.interpolate({ inputRange: [0, 1], outputRange: [2, 22] }) },
@@ -45,7 +47,7 @@ export function Switch({
         playSelectionHaptic();
         onChange(!value);
       }}
-      style={styles.control}
+      style={[styles.control, isNarrow && styles.wrapping]}
     >
       <View style={[styles.track, value && styles.activeTrack, isDisabled && DISABLED_STYLE]}>
         <Animated.View style={[styles.thumb, value && styles.activeThumb, { transform }]} />
@@ -68,6 +70,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET,
     maxWidth: "100%",
   },
+  wrapping: { flexWrap: "wrap" },
   track: {
     width: 52,
     height: 32,

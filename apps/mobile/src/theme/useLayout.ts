@@ -14,6 +14,8 @@ type Layout = {
   isNarrow: boolean;
   fontScale: number;
   gutter: number;
+  /** The width of the first of two panes. */
+  listPaneWidth: number;
   width: number;
   height: number;
 };
@@ -39,6 +41,7 @@ export function useLayout(): Layout {
     isNarrow,
     fontScale,
     gutter: isNarrow ? 12 : isCompact ? 18 : 24,
+    listPaneWidth: hasLargeText ? 440 : 360,
     width,
     height,
   };

@@ -11,11 +11,11 @@ type SidebarLayoutProps = {
 };
 
 export function SidebarLayout({ sidebar, children }: SidebarLayoutProps): ReactNode {
-  const { isExpanded } = useLayout();
+  const { isExpanded, listPaneWidth } = useLayout();
   return (
     <View style={styles.panes}>
       {isExpanded && (
-        <View style={styles.sidebar}>
+        <View style={{ width: listPaneWidth }}>
           <ScrollArea gap={12}>{sidebar}</ScrollArea>
         </View>
       )}
@@ -26,6 +26,5 @@ export function SidebarLayout({ sidebar, children }: SidebarLayoutProps): ReactN
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row", gap: PANE_GAP },
-  sidebar: { width: 360 },
   content: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
 import { Column } from "../../components/Column";
+import { Decoration } from "../../components/Decoration";
 import { Divider } from "../../components/Divider";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
@@ -50,11 +51,13 @@ export function PlanComparisonCard({
       <Divider />
       {features.map(({ label, isIncluded }) => (
         <Row key={label} gap={12} align="flex-start">
-          <Icon
-            name={isIncluded ? "TickCircle" : "Minus"}
-            color={isIncluded ? "secondary" : "onSurfaceVariant"}
-            isBold={isIncluded}
-          />
+          <Decoration>
+            <Icon
+              name={isIncluded ? "TickCircle" : "Minus"}
+              color={isIncluded ? "secondary" : "onSurfaceVariant"}
+              isBold={isIncluded}
+            />
+          </Decoration>
           <Column flex={1}>
             <Text color={isIncluded ? "onSurface" : "onSurfaceVariant"}>{label}</Text>
           </Column>

@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Card";
 import { Column } from "../../../components/Column";
-import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
 
 const MAX_LISTED_LABELS = 12;
@@ -21,17 +20,19 @@ export function OpenItemsCard({ items }: { items: readonly ReadinessItem[] }): R
         const listedLabels = labels.slice(0, MAX_LISTED_LABELS).join(", ");
         const count = labels.length - MAX_LISTED_LABELS;
         return (
-          <Row key={code} align="flex-start" gap={12}>
-            <Column flex={1} gap={0}>
-              <Text>{t(`audit.readiness.codes.${code}`)}</Text>
-              {labels.length > 0 && (
-                <Text variant="label">
-                  {count > 0 ? t("audit.signOff.moreItems", { listedLabels, count }) : listedLabels}
-                </Text>
-              )}
-            </Column>
-            <Text weight="bold">{group.length.toLocaleString("en")}</Text>
-          </Row>
+          <Column key={code} gap={0}>
+            <Text>
+              {t("audit.readiness.group", {
+                title: t(`audit.readiness.codes.${code}`),
+                count: group.length,
+              })}
+            </Text>
+            {labels.length > 0 && (
+              <Text variant="label">
+                {count > 0 ? t("audit.signOff.moreItems", { listedLabels, count }) : listedLabels}
+              </Text>
+            )}
+          </Column>
         );
       })}
     </Card>

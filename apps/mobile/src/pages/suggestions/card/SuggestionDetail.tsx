@@ -53,7 +53,7 @@ export const SuggestionDetail = memo(function SuggestionDetail({
   onDismissDecided,
 }: SuggestionDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const isOnline = useIsOnline();
   const isArchived = snapshot.study.status === "archived";
   const links = useSuggestionLinks(snapshot, suggestion, isInHistory);
@@ -84,7 +84,7 @@ export const SuggestionDetail = memo(function SuggestionDetail({
           size="large"
           isFlexible
           isDisabled={!isOnline}
-          style={!isCompact && styles.wideButton}
+          style={!isCompact && !hasLargeText && styles.wideButton}
           onPress={() => {
             // The first card is open without being selected, and would close on rotation.
             onSelect(suggestion.id);
