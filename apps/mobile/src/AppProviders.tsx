@@ -1,11 +1,10 @@
 import { Fragment, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DataProvider } from "./components/DataProvider";
 import { ErrorBoundary } from "./components/ErrorBoundary";
 import { KeyboardProvider } from "./components/keyboardViews";
-import { IS_WEB } from "./components/platform";
+import { nativeLibraries } from "./components/nativeLibraries";
 import type { AppDependencies } from "./domain/AppDependencies";
 import { i18n } from "./i18n/i18n";
 import { useAppSelector } from "./redux/hooks";
@@ -17,8 +16,7 @@ type AppProvidersProps = {
   children: ReactNode;
 };
 
-/** Only iOS and Android need the root view, which in a browser would load Reanimated at start. */
-const GestureRoot = IS_WEB ? Fragment : GestureHandlerRootView;
+const GestureRoot = nativeLibraries?.gestureHandler.GestureHandlerRootView ?? Fragment;
 
 export function AppProviders({ dependencies, onError, children }: AppProvidersProps): ReactNode {
   return (

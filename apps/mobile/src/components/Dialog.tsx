@@ -6,7 +6,6 @@ import { createStyles } from "../theme/createStyles";
 import { FontSizeLimit } from "../theme/FontSizeLimit";
 import { RADIUS } from "../theme/metrics";
 import { useLayout } from "../theme/useLayout";
-import { useAnimatedTransition } from "./animation";
 import { ButtonRow } from "./ButtonRow";
 import { Column } from "./Column";
 import { DialogScrollView } from "./DialogScrollView";
@@ -18,6 +17,7 @@ import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 import { useSurfaceStyles } from "./surfaceStyles";
 import { Text } from "./Text";
+import { TransitionView } from "./TransitionView";
 import { useSheetDrag } from "./useSheetDrag";
 
 type DialogProps = {
@@ -36,6 +36,8 @@ type DialogProps = {
   /** When false the dialog has a fixed height, and `children` do their own scrolling. */
   isScrollable?: boolean;
 };
+
+const ENTRANCE_MS = 200;
 
 /** A bottom sheet in a compact window and a centred dialog otherwise. Open while mounted. */
 export function Dialog(props: DialogProps): ReactNode {
@@ -64,12 +66,7 @@ export function DialogContent({
   const surfaceStyles = useSurfaceStyles();
   const insets = useSafeAreaInsets();
   const { isCompact, gutter } = useLayout();
-  const entrance = useAnimatedTransition(1, { durationMs: 200, initialValue: 0 });
   const { dragOffset, dragHandlers } = useSheetDrag(onClose);
-  const entranceOffset = entrance.interpolate({
-    inputRange: [0, 1],
-    outputRange: [isCompact ? 64 : 18, 0],
-  });
   const horizontalPadding = { paddingHorizontal: gutter };
 
   const body = (
@@ -90,10 +87,12 @@ export function DialogContent({
   );
 
   return (
-    <Animated.View style={[styles.scrim, { opacity: entrance }]}>
+    <TransitionView durationMs={ENTRANCE_MS} opacity={[0, 1]} style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
-        <View
+        <TransitionView
+          durationMs={ENTRANCE_MS}
+          translateY={[isCompact ? 64 : 18, 0]}
           style={[styles.viewport, !isCompact && styles.centered, { paddingTop: insets.top + 20 }]}
         >
           <Animated.View
@@ -104,7 +103,7 @@ export function DialogContent({
                 ? [styles.sheet, { paddingBottom: insets.bottom + 16 }]
                 : { maxWidth: isWide ? 820 : 540 },
               !isScrollable && styles.fixedHeight,
-              { transform: [{ translateY: Animated.add(entranceOffset, dragOffset) }] },
+              { transform: [{ translateY: dragOffset }] },
             ]}
           >
             <View {...(isCompact && dragHandlers)} style={isCompact && styles.dragArea}>
@@ -151,9 +150,9 @@ export function DialogContent({
               </Column>
             )}
           </Animated.View>
-        </View>
+        </TransitionView>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </TransitionView>
   );
 }
 

@@ -18,7 +18,7 @@ export function LoadingState({ label }: { label?: string }): ReactNode {
 
   return (
     <Column role="status" aria-busy align="center" justify="center" style={styles.container}>
-      <Spinner size={32} />
+      <Spinner size="large" />
       <Text color="onSurfaceVariant" align="center">
         {label ?? t("common.loading")}
       </Text>

@@ -1,9 +1,9 @@
-import { startTransition, useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import type { ColorName } from "../theme/colors";
 import { useTheme } from "../theme/useTheme";
-import { useAnimatedTransition, useReducedMotion } from "./animation";
+import { ProgressArc } from "./ProgressArc";
 import { Text } from "./Text";
 
 type ProgressRingProps = {
@@ -59,11 +59,14 @@ export function ProgressRing({
           />
         )}
         <Circle r={radius} stroke={colors.outlineVariant} strokeWidth={STROKE_WIDTH} />
-        <ProgressArc
-          progress={progress > 0 ? Math.min(progress, 1) : 0}
-          radius={radius}
-          color={colors[color]}
-        />
+        {progress > 0 && (
+          <ProgressArc
+            progress={Math.min(progress, 1)}
+            r={radius}
+            stroke={colors[color]}
+            strokeWidth={STROKE_WIDTH}
+          />
+        )}
       </Svg>
       <View style={styles.center}>
         {label !== undefined && (
@@ -78,40 +81,6 @@ export function ProgressRing({
         {children}
       </View>
     </View>
-  );
-}
-
-type ProgressArcProps = { progress: number; radius: number; color: string };
-
-function ProgressArc({ progress, radius, color }: ProgressArcProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
-  const transition = useAnimatedTransition(progress, {
-    durationMs: 720,
-    initialValue: 0,
-    isLayoutValue: true,
-  });
-  const [animatedProgress, setAnimatedProgress] = useState(0);
-
-  useEffect(() => {
-    // An urgent update on every frame would keep restarting the render of a search result.
-    const listenerId = transition.addListener(({ value }) =>
-      startTransition(() => setAnimatedProgress(value)),
-    );
-    return () => transition.removeListener(listenerId);
-  }, [transition]);
-
-  const circumference = 2 * Math.PI * radius;
-  const length = circumference * (isMotionReduced ? progress : animatedProgress);
-  if (length === 0) return null;
-  return (
-    <Circle
-      r={radius}
-      stroke={color}
-      strokeWidth={STROKE_WIDTH}
-      strokeLinecap="round"
-      strokeDasharray={[length, circumference]}
-      transform="rotate(-90)"
-    />
   );
 }
 

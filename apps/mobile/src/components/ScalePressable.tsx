@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import {
   Animated,
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,7 +9,6 @@ import {
   type ViewStyle,
 } from "react-native";
 import { useReducedMotion } from "./animation";
-import { IS_WEB } from "./platform";
 
 type ScalePressableProps = Omit<PressableProps, "style" | "children"> & {
   children?: ReactNode;
@@ -21,7 +21,7 @@ const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.7;
 
 /** Shrinks while pressed. Under reduced motion it dims instead. */
-export const ScalePressable = IS_WEB ? TransitionPressable : SpringPressable;
+export const ScalePressable = Platform.OS === "web" ? TransitionPressable : SpringPressable;
 
 /** Uses a CSS transition, because `Animated` would render once per frame and inline every style. */
 function TransitionPressable({
@@ -87,6 +87,6 @@ function SpringPressable({
 const styles = StyleSheet.create({
   transition: {
     opacity: 1,
-    ...(IS_WEB && { transitionProperty: "transform", transitionDuration: "100ms" }),
+    ...(Platform.OS === "web" && { transitionProperty: "transform", transitionDuration: "100ms" }),
   },
 });

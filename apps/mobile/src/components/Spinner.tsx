@@ -1,21 +1,16 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator } from "react-native";
 import type { ColorName } from "../theme/colors";
 import { useTheme } from "../theme/useTheme";
 
 /** Decorative: the surrounding control or text announces that work is in progress. */
 export function Spinner({
-  size = 20,
+  size = "small",
   color = "info",
 }: {
-  size?: number;
+  size?: "small" | "large";
   color?: ColorName;
 }): ReactNode {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <ActivityIndicator size={size} color={colors[color]} />
-    </View>
-  );
+  return <ActivityIndicator aria-hidden size={size} color={colors[color]} />;
 }

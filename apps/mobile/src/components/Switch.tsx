@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import { Animated, View } from "react-native";
+import { View } from "react-native";
 import { createStyles } from "../theme/createStyles";
 import { RADIUS, TOUCH_TARGET } from "../theme/metrics";
 import { useLayout } from "../theme/useLayout";
-import { useAnimatedTransition } from "./animation";
 import { DISABLED_STYLE } from "./buttonColors";
 import { playSelectionHaptic } from "./haptics";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
+import { TransitionView } from "./TransitionView";
 
 export type SwitchProps = {
   label: string;
@@ -29,11 +29,6 @@ export function Switch({
 }: SwitchProps): ReactNode {
   const styles = useStyles();
   const { isNarrow } = useLayout();
-  const position = useAnimatedTransition(value ? 1 : 0, { durationMs: 140 });
-  const transform = [
-    { translateX: position.interpolate({ inputRange: [0, 1], outputRange: [2, 22] }) },
-    { scale: position.interpolate({ inputRange: [0, 1], outputRange: [0.8, 1] }) },
-  ];
 
   return (
     <ScalePressable
@@ -50,7 +45,13 @@ export function Switch({
       style={[styles.control, isNarrow && styles.wrapping]}
     >
       <View style={[styles.track, value && styles.activeTrack, isDisabled && DISABLED_STYLE]}>
-        <Animated.View style={[styles.thumb, value && styles.activeThumb, { transform }]} />
+        <TransitionView
+          isActive={value}
+          durationMs={140}
+          translateX={[2, 22]}
+          scale={[0.8, 1]}
+          style={[styles.thumb, value && styles.activeThumb]}
+        />
       </View>
       <View style={styles.texts}>
         <Text weight="semibold" color={value || description ? "onSurface" : "onSurfaceVariant"}>

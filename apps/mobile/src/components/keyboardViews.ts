@@ -1,19 +1,14 @@
 import { Fragment } from "react";
 import { KeyboardAvoidingView as WebAvoidingView, ScrollView } from "react-native";
-import {
-  KeyboardAvoidingView as NativeAvoidingView,
-  KeyboardAwareScrollView as NativeAwareScrollView,
-  KeyboardProvider as NativeProvider,
-} from "react-native-keyboard-controller";
-import { IS_WEB } from "./platform";
+import type { KeyboardAwareScrollView as NativeAwareScrollView } from "react-native-keyboard-controller";
+import { nativeLibraries } from "./nativeLibraries";
 
-// A browser moves content clear of its keyboard itself. The library receives no keyboard event
-// there, but would load Reanimated at start and set up its values at every mount.
+// A browser moves content clear of its keyboard itself, and sends the library no keyboard event.
+const keyboard = nativeLibraries?.keyboard;
 
-export const KeyboardProvider = IS_WEB ? Fragment : NativeProvider;
+export const KeyboardProvider = keyboard?.KeyboardProvider ?? Fragment;
 
-export const KeyboardAvoidingView = IS_WEB ? WebAvoidingView : NativeAvoidingView;
+export const KeyboardAvoidingView = keyboard?.KeyboardAvoidingView ?? WebAvoidingView;
 
-export const KeyboardAwareScrollView = (
-  IS_WEB ? ScrollView : NativeAwareScrollView
-) as typeof NativeAwareScrollView;
+export const KeyboardAwareScrollView = (keyboard?.KeyboardAwareScrollView ??
+  ScrollView) as typeof NativeAwareScrollView;

@@ -1,13 +1,13 @@
 import { BlurView } from "expo-blur";
 import { memo, type ReactNode, type RefObject } from "react";
-import { Animated, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAnimatedTransition } from "../components/animation";
 import { playSelectionHaptic } from "../components/haptics";
 import { Icon } from "../components/Icon";
 import type { IconName } from "../components/icons";
 import { ScalePressable } from "../components/ScalePressable";
 import { Text } from "../components/Text";
+import { TransitionView } from "../components/TransitionView";
 import { createStyles } from "../theme/createStyles";
 import { RADIUS, TAB_BAR_HEIGHT, TAB_BAR_MARGIN, TOUCH_TARGET } from "../theme/metrics";
 import { useLayout } from "../theme/useLayout";
@@ -89,7 +89,6 @@ function TabButton<Name extends string>({
 }: TabButtonProps<Name>): ReactNode {
   const styles = useStyles();
   const { sizeClass, isExpanded, width } = useLayout();
-  const indicatorOpacity = useAnimatedTransition(isActive ? 1 : 0, { durationMs: 180 });
   const color = isActive ? "onNavigation" : "onNavigationVariant";
   const visibleLabel = width < MIN_WIDTH_FOR_FULL_LABELS ? shortLabel : label;
   const countText = count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
@@ -109,7 +108,12 @@ function TabButton<Name extends string>({
       }}
       style={[styles.tab, styles[`${sizeClass}Tab`]]}
     >
-      <Animated.View style={[styles.indicator, { opacity: indicatorOpacity }]} />
+      <TransitionView
+        isActive={isActive}
+        durationMs={180}
+        opacity={[0, 1]}
+        style={styles.indicator}
+      />
       <Icon name={icon} size={22} color={color} isBold={isActive} />
       <Text
         color={color}

@@ -43,7 +43,10 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 type RootNavigatorProps = { signInAccessory?: ComponentType<SignInAccessoryProps> };
 
-/** The first screen of each stage is its initial one. */
+/**
+ * The first screen of each stage is its initial one. With `getComponent`, a browser evaluates a
+ * screen's modules when it first opens.
+ */
 export function RootNavigator({ signInAccessory }: RootNavigatorProps): ReactNode {
   const stage = useAccountStage();
   const signInCount = useSignInCount();
@@ -62,44 +65,46 @@ export function RootNavigator({ signInAccessory }: RootNavigatorProps): ReactNod
         </Stack.Screen>
       )}
       {stage === "loading" && (
-        <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
+        <Stack.Screen name="AccountLoading" getComponent={() => AccountLoadingScreen} />
       )}
       {stage === "profile" && (
-        <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
+        <Stack.Screen name="CompleteProfile" getComponent={() => CompleteProfileScreen} />
       )}
-      {stage === "workspace" && <Stack.Screen name="WorkspaceSetup" component={WorkspacesScreen} />}
+      {stage === "workspace" && (
+        <Stack.Screen name="WorkspaceSetup" getComponent={() => WorkspacesScreen} />
+      )}
       {stage === "ready" && (
         <Stack.Group navigationKey={userId}>
-          <Stack.Screen name="Home" component={HomeTabs} />
-          <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
-          <Stack.Screen name="Plan" component={PlanScreen} />
-          <Stack.Screen name="Members" component={MembersScreen} />
-          <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
-          <Stack.Screen name="Account" component={AccountScreen} />
-          <Stack.Screen name="OpenQuestions" component={OpenQuestionsScreen} />
+          <Stack.Screen name="Home" getComponent={() => HomeTabs} />
+          <Stack.Screen name="Workspaces" getComponent={() => WorkspacesScreen} />
+          <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+          <Stack.Screen name="Members" getComponent={() => MembersScreen} />
+          <Stack.Screen name="ApiKeys" getComponent={() => ApiKeysScreen} />
+          <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+          <Stack.Screen name="OpenQuestions" getComponent={() => OpenQuestionsScreen} />
           <Stack.Screen
             name="WorkspaceRecommendations"
-            component={WorkspaceRecommendationsScreen}
+            getComponent={() => WorkspaceRecommendationsScreen}
           />
-          <Stack.Screen name="WorkspaceTrail" component={WorkspaceTrailScreen} />
-          <Stack.Screen name="Study" component={StudyTabs} />
-          <Stack.Screen name="StudyDetails" component={StudyDetailsScreen} />
-          <Stack.Screen name="AuditTrail" component={AuditTrailScreen} />
-          <Stack.Screen name="Readiness" component={ReadinessScreen} />
-          <Stack.Screen name="Reports" component={ReportsScreen} />
-          <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
+          <Stack.Screen name="WorkspaceTrail" getComponent={() => WorkspaceTrailScreen} />
+          <Stack.Screen name="Study" getComponent={() => StudyTabs} />
+          <Stack.Screen name="StudyDetails" getComponent={() => StudyDetailsScreen} />
+          <Stack.Screen name="AuditTrail" getComponent={() => AuditTrailScreen} />
+          <Stack.Screen name="Readiness" getComponent={() => ReadinessScreen} />
+          <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
+          <Stack.Screen name="ReportViewer" getComponent={() => ReportViewerScreen} />
         </Stack.Group>
       )}
       {(stage === "workspace" || stage === "ready") && (
-        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
       )}
       {/* The key closes this screen once its link has started a session. */}
       <Stack.Screen
         name="MagicLink"
-        component={MagicLinkScreen}
+        getComponent={() => MagicLinkScreen}
         navigationKey={String(signInCount)}
       />
-      <Stack.Screen name="Verifier" component={VerifierScreen} />
+      <Stack.Screen name="Verifier" getComponent={() => VerifierScreen} />
     </Stack.Navigator>
   );
 }

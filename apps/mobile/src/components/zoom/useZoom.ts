@@ -89,6 +89,7 @@ export function useZoom(bounds: ZoomBounds, { initialRegion, onSwipe }: ZoomOpti
   }, [bounds, isSwiping, onSwipe, swipeOffset, transform]);
 
   const animatedStyle = useAnimatedStyle(() => {
+    "worklet";
     // Clamped here too, because a rotation changes `bounds` without a gesture.
     const { scale, x, y } = clampOffset(transform.get(), bounds);
     return { transform: [{ translateX: x + swipeOffset.get() }, { translateY: y }, { scale }] };

@@ -1,4 +1,3 @@
-import { Platform } from "react-native";
 import { UnreadableImageError, type ImageProcessor } from "../../domain/ImageProcessor";
 import { encodeWithinLimit, fitPhotoSize } from "../media/photoEncoding";
 import { readBlobUri } from "./webFileStore";
@@ -11,10 +10,7 @@ async function decodeImage(uri: string): Promise<ImageBitmap> {
   } catch (error) {
     // Only Safari decodes HEIC. The 2 MB decoder is a separate chunk, loaded for the first such file.
     const isHeifContainer = (await blob.slice(4, 8).text()) === "ftyp";
-    // The platform test keeps the chunk out of the native bundles.
-    if (Platform.OS === "web" && isHeifContainer) {
-      return (await import("./decodeHeic")).decodeHeic(blob);
-    }
+    if (isHeifContainer) return (await import("./decodeHeic")).decodeHeic(blob);
     throw error;
   }
 }

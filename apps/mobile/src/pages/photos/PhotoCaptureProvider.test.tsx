@@ -7,7 +7,7 @@ import { createTestDependencies } from "../../../test/sync/testDependencies";
 import { createApiClient } from "../../api/apiClient";
 import { AppProviders } from "../../AppProviders";
 import type { AppDependencies } from "../../domain/AppDependencies";
-import { createMediaDependencies } from "../../infrastructure/createMediaDependencies";
+import { createNativeAdapters } from "../../infrastructure/native/createNativeAdapters";
 import { NavigationRoot } from "../../routes/NavigationRoot";
 import { PhotoCaptureProvider } from "./PhotoCaptureProvider";
 import { StudyCameraButton } from "./StudyCameraButton";
@@ -42,9 +42,15 @@ async function createPickerResult(): Promise<ImagePicker.ImagePickerResult> {
 async function createDevice(isCameraGranted: boolean) {
   const permission = { granted: isCameraGranted } as ImagePicker.PermissionResponse;
   picker.requestCameraPermissionsAsync.mockResolvedValue(permission);
+  const { fileStore, imageCache, imageProcessor, photoPicker, photoUploader } =
+    createNativeAdapters();
   const dependencies = {
     ...createTestDependencies({ apiClient: createApiClient("https://hazroom.example") }),
-    ...createMediaDependencies(),
+    fileStore,
+    imageCache,
+    imageProcessor,
+    photoPicker,
+    photoUploader,
   } as AppDependencies;
   const { storage, generateId } = dependencies;
   const user = { id: generateId(), displayName: "Amara Okonkwo" };
