@@ -147,8 +147,8 @@ export function createUserScope(
     fetchStudy: studySync.fetchStudy,
     fetchStudies: (workspaceId) => fetchStudiesAndRetainVanished(context, workspaceId),
     async refreshStudy(studyId) {
-      void invalidation.refetchStudyLists();
       await studySync.refreshStudy(studyId);
+      void invalidation.refetchStudyLists();
     },
   };
 }

@@ -31,11 +31,11 @@ export function createInvalidation(context: UserContext, studySync: StudySync): 
   });
 
   /** A closed study is fetched when it is opened, or by the prefetch that follows the list. */
-  function refreshIfObserved(studyId: string, sequence?: number): void {
+  async function refreshIfObserved(studyId: string, sequence?: number): Promise<void> {
     const filters = { queryKey: getStudyQueryKey(studyId) };
     // A running fetch would end by marking its older data as fresh.
     if (isStudyObserved(queryClient, studyId) || queryClient.isFetching(filters) > 0) {
-      void studySync.refreshStudy(studyId, sequence);
+      await studySync.refreshStudy(studyId, sequence);
     } else {
       void queryClient.invalidateQueries(filters);
     }
@@ -51,7 +51,7 @@ export function createInvalidation(context: UserContext, studySync: StudySync): 
         predicate: ({ queryKey }) => queryKey[0] !== "study",
       });
       for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: ["study"] })) {
-        refreshIfObserved(String(queryKey[1]));
+        void refreshIfObserved(String(queryKey[1]));
       }
     },
     invalidateAccount,
@@ -62,10 +62,9 @@ export function createInvalidation(context: UserContext, studySync: StudySync): 
       });
     },
     invalidateStudy(studyId, sequence) {
-      if (getCachedStudy(queryClient, studyId)?.sequence !== sequence) {
-        refreshIfObserved(studyId, sequence);
-      }
-      requestStudyListRefetch();
+      if (getCachedStudy(queryClient, studyId)?.sequence === sequence) requestStudyListRefetch();
+      // An open study covers the lists, so its request goes first.
+      else void refreshIfObserved(studyId, sequence).then(requestStudyListRefetch);
     },
     refetchStudyLists,
   };

@@ -13,10 +13,12 @@ export async function savePhotoDraft(
   details: PhotoDetails & { workspaceId: string },
 ): Promise<void> {
   await services.enqueuePhoto({ ...photo, ...details });
-  await services
-    .saveDraft(DRAFT_KEYS.lastNode(photo.studyId), details.node)
-    .catch(services.reportError);
-  await removePhotoDraft(services, photo.id);
+  await Promise.all([
+    services
+      .saveDraft(DRAFT_KEYS.lastNode(photo.studyId), details.node)
+      .catch(services.reportError),
+    removePhotoDraft(services, photo.id),
+  ]);
 }
 
 export async function discardPhotoDraft(
