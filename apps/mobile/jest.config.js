@@ -22,6 +22,13 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/../../e2e/native"],
+    // The preset's transform, with React Compiler as in the builds.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
     // Vitest runs the `.test.ts` files, which import no React Native.
     testMatch: ["**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],

@@ -1,14 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { Column } from "./Column";
 import { SectionLabel } from "./SectionLabel";
 import { useBottomInset } from "./useBottomInset";
@@ -36,6 +28,7 @@ type RecordListProps<Item> = {
   empty?: ReactNode;
   /** Pinned below the list. */
   action?: ReactNode;
+  /** For a list without `sections`. */
   columnCount?: number;
   gap?: number;
   /** Set inside a card or dialog, which already keeps clear of the tab bar. */
@@ -46,10 +39,20 @@ type RecordListProps<Item> = {
   onRefresh?: () => Promise<unknown>;
 };
 
-type ListRow<Item> =
-  | { type: "title"; key: string; title: string }
-  | { type: "footer"; key: string; footer: ReactNode }
-  | { type: "items"; items: readonly Item[]; startIndex: number };
+/** A section's title or footer. Items are rows themselves, so an unchanged one keeps its identity. */
+class SectionRow {
+  readonly type: "title" | "footer";
+  readonly key: string;
+  readonly content: ReactNode;
+
+  constructor(type: SectionRow["type"], sectionKey: string, content: ReactNode) {
+    this.type = type;
+    this.key = `${type}:${sectionKey}`;
+    this.content = content;
+  }
+}
+
+type ListRow<Item> = Item | SectionRow;
 
 // FlashList would otherwise hold the first row in place, which hides a record added above it.
 const CONTENT_POSITION = { disabled: true };
@@ -80,21 +83,15 @@ export function RecordList<Item>({
   const hasPinnedAction = isPinned && Boolean(action);
   const hasHeader = Boolean(header || (!isPinned && (toolbar || action)));
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const rows = useMemo(
-    () => buildRows(sections ?? [{ key: "", items: items ?? [] }], columnCount),
-    [sections, items, columnCount],
-  );
+  const rows = sections ? buildRows(sections) : (items ?? []);
+
+  const getRowKey = (row: ListRow<Item>): string =>
+    row instanceof SectionRow ? row.key : getKey(row);
 
   const listRef = useRef<FlashListRef<ListRow<Item>>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const revealItem = useEffectEvent((key: string) => {
-    const index = rows.findIndex(
-      (row) =>
-        row.type === "items" &&
-        row.items
-          .slice(row.startIndex, row.startIndex + columnCount)
-          .some((item) => getKey(item) === key),
-    );
+    const index = rows.findIndex((row) => getRowKey(row) === key);
     if (index >= 0 && listRef.current)
       revealRow(listRef.current, index, hasPinnedAction ? 0 : bottomInset);
   });
@@ -102,34 +99,14 @@ export function RecordList<Item>({
     if (isLoaded && revealKey !== undefined) revealItem(revealKey);
   }, [isLoaded, revealKey]);
 
-  const renderRow = useCallback<ListRenderItem<ListRow<Item>>>(
-    ({ item: row }) => {
-      if (row.type === "title") {
-        return (
-          <View style={styles.title}>
-            <SectionLabel label={row.title} />
-          </View>
-        );
-      }
-      if (row.type === "footer") return <View style={{ paddingBottom: gap }}>{row.footer}</View>;
-      if (columnCount === 1) {
-        return <View style={{ paddingBottom: gap }}>{renderItem(row.items[row.startIndex]!)}</View>;
-      }
-      return (
-        <View style={[styles.row, { gap, paddingBottom: gap }]}>
-          {Array.from({ length: columnCount }, (_, columnIndex) => {
-            const item = row.items[row.startIndex + columnIndex];
-            return (
-              <View key={columnIndex} style={styles.fill}>
-                {item !== undefined && renderItem(item)}
-              </View>
-            );
-          })}
-        </View>
-      );
-    },
-    [renderItem, columnCount, gap],
-  );
+  const renderRow: ListRenderItem<ListRow<Item>> = ({ item: row, index }) =>
+    row instanceof SectionRow ? (
+      <View style={row.type === "title" ? styles.title : { paddingBottom: gap }}>
+        {row.content}
+      </View>
+    ) : (
+      <View style={getCellStyle(index % columnCount, columnCount, gap)}>{renderItem(row)}</View>
+    );
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -150,9 +127,8 @@ export function RecordList<Item>({
         onLoad={() => setIsLoaded(true)}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) =>
-          row.type === "items" ? getKey(row.items[row.startIndex]!) : `${row.type}:${row.key}`
-        }
+        numColumns={columnCount}
+        keyExtractor={getRowKey}
         getItemType={getRowType}
         drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
@@ -196,28 +172,34 @@ function getItemId(item: unknown): string {
   return (item as { id: string }).id;
 }
 
-function getRowType(row: ListRow<unknown>): string {
-  return row.type;
+function getRowType(row: unknown): string {
+  return row instanceof SectionRow ? row.type : "item";
 }
 
-function buildRows<Item>(
-  sections: readonly RecordSection<Item>[],
-  columnCount: number,
-): ListRow<Item>[] {
+/** FlashList's columns are equally wide, so each cell holds an equal share of the gaps. */
+function getCellStyle(columnIndex: number, columnCount: number, gap: number): ViewStyle {
+  if (columnCount === 1) return { paddingBottom: gap };
+  return {
+    flexGrow: 1,
+    paddingBottom: gap,
+    paddingLeft: (gap * columnIndex) / columnCount,
+    paddingRight: (gap * (columnCount - 1 - columnIndex)) / columnCount,
+  };
+}
+
+function buildRows<Item>(sections: readonly RecordSection<Item>[]): readonly ListRow<Item>[] {
   const rows: ListRow<Item>[] = [];
   for (const { key, title, items, footer } of sections) {
-    if (title !== undefined) rows.push({ type: "title", key, title });
-    for (let startIndex = 0; startIndex < items.length; startIndex += columnCount) {
-      rows.push({ type: "items", items, startIndex });
-    }
-    if (footer) rows.push({ type: "footer", key, footer });
+    if (title !== undefined)
+      rows.push(new SectionRow("title", key, <SectionLabel label={title} />));
+    for (const item of items) rows.push(item);
+    if (footer) rows.push(new SectionRow("footer", key, footer));
   }
   return rows;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: "row" },
   title: { paddingTop: 6, paddingBottom: 8, paddingHorizontal: 4 },
   toolbar: { paddingBottom: 8 },
   action: { paddingTop: 8 },

@@ -8,6 +8,7 @@ import {
   formatLongDate,
   formatShortDate,
   formatWeekdayDate,
+  getToday,
 } from "./formatDate";
 
 const createLocalTimestamp = (day: number, hour: number, minute: number) =>
@@ -30,7 +31,7 @@ describe.each(["UTC", "Pacific/Pago_Pago", "Pacific/Kiritimati"])(
       expect(formatDate("2027-03-09")).toBe("9 Mar 2027");
       expect(formatWeekdayDate("2027-03-09")).toBe("Tue 9 Mar");
       expect(formatLongDate("2027-03-11")).toBe("Thursday 11 March 2027");
-      expect(formatDayHeading("2027-03-11")).toBe("Today, 11 March");
+      expect(formatDayHeading("2027-03-11", getToday())).toBe("Today, 11 March");
     });
 
     it("adds the year only when it is not the current one", () => {
@@ -39,9 +40,11 @@ describe.each(["UTC", "Pacific/Pago_Pago", "Pacific/Kiritimati"])(
     });
 
     it("names today and yesterday by local midnight", () => {
-      expect(formatDateTime(createLocalTimestamp(11, 0, 0))).toBe("Today, 00:00");
-      expect(formatDateTime(createLocalTimestamp(10, 23, 59))).toBe("Yesterday, 23:59");
-      expect(formatDateTimeInSentence(createLocalTimestamp(9, 14, 5))).toBe("on 9 Mar at 14:05");
+      expect(formatDateTime(createLocalTimestamp(11, 0, 0), getToday())).toBe("Today, 00:00");
+      expect(formatDateTime(createLocalTimestamp(10, 23, 59), getToday())).toBe("Yesterday, 23:59");
+      expect(formatDateTimeInSentence(createLocalTimestamp(9, 14, 5), getToday())).toBe(
+        "on 9 Mar at 14:05",
+      );
     });
 
     it("greets by the local hour", () => {

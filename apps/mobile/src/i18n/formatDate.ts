@@ -1,8 +1,14 @@
-import moment, { type Moment } from "moment";
+import { countDaysBetween } from "@hazroom/domain/lateness";
+import moment from "moment";
 import { i18n } from "./i18n";
 
 // Each `value` is an ISO 8601 timestamp, shown in the device's zone, or a `YYYY-MM-DD` date.
 // moment parses a bare date as local midnight, so a calendar date never shifts with the zone.
+// `today` is an argument, so that React Compiler computes a relative day again at midnight.
+
+export function getToday(): string {
+  return moment().format(moment.HTML5_FMT.DATE);
+}
 
 /** "09:02" */
 export function formatTime(value: string): string {
@@ -31,15 +37,15 @@ export function formatLongDate(value: string): string {
 }
 
 /** "Today, 10:12" or "9 Mar, 14:05" */
-export function formatDateTime(value: string): string {
-  const relativeDay = getRelativeDay(moment(value));
+export function formatDateTime(value: string, today: string): string {
+  const relativeDay = getRelativeDay(value, today);
   const day = relativeDay ? i18n.t(`common.${relativeDay}`) : formatShortDate(value);
   return `${day}, ${formatTime(value)}`;
 }
 
 /** "today at 10:12" or "on 9 Mar at 14:05" */
-export function formatDateTimeInSentence(value: string): string {
-  const relativeDay = getRelativeDay(moment(value));
+export function formatDateTimeInSentence(value: string, today: string): string {
+  const relativeDay = getRelativeDay(value, today);
   const time = formatTime(value);
   return relativeDay
     ? i18n.t(`common.dates.${relativeDay}At`, { time })
@@ -47,11 +53,10 @@ export function formatDateTimeInSentence(value: string): string {
 }
 
 /** "Today, 11 March" or "Tuesday 9 March 2027" */
-export function formatDayHeading(value: string): string {
-  const date = moment(value);
-  const relativeDay = getRelativeDay(date);
+export function formatDayHeading(value: string, today: string): string {
+  const relativeDay = getRelativeDay(value, today);
   return relativeDay
-    ? `${i18n.t(`common.${relativeDay}`)}, ${date.format("D MMMM")}`
+    ? `${i18n.t(`common.${relativeDay}`)}, ${moment(value).format("D MMMM")}`
     : formatLongDate(value);
 }
 
@@ -60,7 +65,7 @@ export function formatGreeting(): string {
   return i18n.t(`common.greetings.${hour < 12 ? "morning" : hour < 18 ? "afternoon" : "evening"}`);
 }
 
-function getRelativeDay(date: Moment): "today" | "yesterday" | null {
-  if (date.isSame(moment(), "day")) return "today";
-  return date.isSame(moment().subtract(1, "day"), "day") ? "yesterday" : null;
+export function getRelativeDay(value: string, today: string): "today" | "yesterday" | undefined {
+  const dayCount = countDaysBetween(moment(value).format(moment.HTML5_FMT.DATE), today);
+  return (["today", "yesterday"] as const)[dayCount];
 }

@@ -24,6 +24,7 @@ export function ScreenContainer({
   const isFocused = useIsFocused();
   const { key } = useRoute();
   const isActiveRoute = useNavigationState((state) => state.routes[state.index]?.key === key);
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === key);
   // A native stack shows the previous screen during a transition or a back swipe.
   const isHidden = !isActiveRoute && (isTab || Platform.OS === "web");
 
@@ -32,7 +33,7 @@ export function ScreenContainer({
       <ErrorBoundary
         onError={reportError}
         isEmbedded={isTab}
-        onBack={!isTab && navigation.canGoBack() ? () => navigation.goBack() : undefined}
+        onBack={isTab || isFirstRoute ? undefined : () => navigation.goBack()}
       >
         <IsScreenVisibleContext value={isFocused}>{children}</IsScreenVisibleContext>
       </ErrorBoundary>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { usePrefetchQuery } from "@tanstack/react-query";
 import {
   createContext,
   memo,
@@ -12,6 +13,7 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { PinnedArea } from "../components/PinnedArea";
+import { ZOOM_MODULE_QUERY } from "../components/ZoomableView";
 import type {
   ScreenProps,
   StudyTabName,
@@ -33,6 +35,7 @@ import { OfflineBanner } from "../pages/sync/OfflineBanner";
 import { useLayout } from "../theme/useLayout";
 import type { TabItem } from "./FloatingTabBar";
 import { TAB_NAVIGATOR_PROPS, TabLayout } from "./TabLayout";
+import { useRecordSelection } from "./useRecordSelection";
 import { useValueWhileFocused } from "./useValueWhileFocused";
 
 const Tab = createBottomTabNavigator<StudyTabParamList>();
@@ -56,6 +59,8 @@ function useSnapshot(): StudyView {
 
 export function StudyTabs({ route }: ScreenProps<"Study">): ReactNode {
   const { studyId } = route.params;
+  // A plain-HTTP origin has no service worker, so a later download could meet a lost connection.
+  usePrefetchQuery(ZOOM_MODULE_QUERY);
   return (
     <StudyLoader key={studyId} studyId={studyId}>
       {(snapshot) => (
@@ -123,25 +128,10 @@ type StudyTabHostProps = BottomTabScreenProps<StudyTabParamList> & {
 };
 
 /** A hidden tab keeps its last snapshot, so that a write renders only the tab in view. */
-function StudyTab({ Screen, route, navigation }: StudyTabHostProps): ReactNode {
+function StudyTab({ Screen, ...screenProps }: StudyTabHostProps): ReactNode {
   const snapshot = useValueWhileFocused(useSnapshot());
-  const selectedId = route.params?.recordId;
-  const selectRecord = useCallback(
-    (recordId: string | undefined) => navigation.setParams({ recordId }),
-    [navigation],
-  );
-
-  return useMemo(
-    () => (
-      <Screen
-        studyId={snapshot.study.id}
-        snapshot={snapshot}
-        selectedId={selectedId}
-        onSelect={selectRecord}
-      />
-    ),
-    [Screen, snapshot, selectedId, selectRecord],
-  );
+  const selection = useRecordSelection(screenProps);
+  return <Screen studyId={snapshot.study.id} snapshot={snapshot} {...selection} />;
 }
 
 function useTabItems({ questions, suggestions }: StudyView): TabItem<StudyTabName>[] {

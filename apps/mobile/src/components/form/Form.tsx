@@ -47,6 +47,7 @@ function KeyedForm<Values extends FormikValues>({
     ...(draftKey !== null && getDraft<Partial<Values>>(draftKey)),
   }));
   const [successCount, setSuccessCount] = useState(0);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const submissionRef = useRef<Promise<void> | null>(null);
 
   function storeChanges(values: Values): void {
@@ -79,12 +80,18 @@ function KeyedForm<Values extends FormikValues>({
     initialValues: restoredValues,
     validationSchema,
     validateOnBlur: false,
+    validateOnChange: hasSubmitted,
     // A second tap joins the submission in progress.
-    onSubmit: (values, helpers) =>
-      (submissionRef.current ??= submitValues(values, helpers).finally(() => {
-        submissionRef.current = null;
-      })),
+    onSubmit(values, helpers) {
+      if (submissionRef.current === null) {
+        submissionRef.current = submitValues(values, helpers).finally(() => {
+          submissionRef.current = null;
+        });
+      }
+      return submissionRef.current;
+    },
   });
+  if (hasSubmitted !== formik.submitCount > 0) setHasSubmitted(!hasSubmitted);
 
   const handleValuesChange = useEffectEvent(storeChanges);
   useEffect(() => handleValuesChange(formik.values), [formik.values]);

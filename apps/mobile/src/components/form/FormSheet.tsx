@@ -54,6 +54,12 @@ export function FormSheet<Values extends FormikValues>({
     if (!isSubmittingRef.current) onClose();
   }
 
+  const renderSheet = (fields: ReactNode): ReactNode => (
+    <FormSheetContent {...sheetProps} onClose={requestClose}>
+      {fields}
+    </FormSheetContent>
+  );
+
   return (
     <Overlay label={sheetProps.title} onClose={requestClose}>
       <Form
@@ -63,11 +69,9 @@ export function FormSheet<Values extends FormikValues>({
         validationSchema={validationSchema}
         onSubmit={submitAndClose}
       >
-        {(formik) => (
-          <FormSheetContent {...sheetProps} onClose={requestClose}>
-            {typeof children === "function" ? children(formik) : children}
-          </FormSheetContent>
-        )}
+        {typeof children === "function"
+          ? (formik) => renderSheet(children(formik))
+          : renderSheet(children)}
       </Form>
     </Overlay>
   );

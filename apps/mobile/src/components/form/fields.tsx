@@ -1,4 +1,4 @@
-import { useField, useFormikContext, type FormikValues } from "formik";
+import { useFormikContext, type FormikValues } from "formik";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import type { TextInput } from "react-native";
 import { ChipGroup } from "../ChipGroup";
@@ -25,13 +25,12 @@ type FieldBinding<Value> = {
 
 /** Errors appear after the first submission, and then follow each keystroke. */
 function useFieldBinding<Value>(name: string): FieldBinding<Value> {
-  const [{ value }, { error }, { setValue }] = useField<Value>(name);
-  const { submitCount } = useFormikContext();
-  const hasSubmitted = submitCount > 0;
+  const { getFieldMeta, setFieldValue, submitCount } = useFormikContext();
+  const { value, error } = getFieldMeta<Value>(name);
   return {
     value,
-    onChange: (nextValue) => void setValue(nextValue, hasSubmitted),
-    error: hasSubmitted ? error : undefined,
+    onChange: (nextValue) => void setFieldValue(name, nextValue),
+    error: submitCount > 0 ? error : undefined,
   };
 }
 

@@ -12,6 +12,7 @@ import { Text } from "../../components/Text";
 import { showErrorToast } from "../../components/toast";
 import type { SignInAccessoryProps } from "../../domain/SignInAccessory";
 import { useApiClient } from "../../hooks/useApiClient";
+import { useClockValue } from "../../hooks/useClockValue";
 import { useOutboxCounts } from "../../hooks/useOutboxCounts";
 import { formatGreeting } from "../../i18n/formatDate";
 import { useAppDispatch, useAppSelector } from "../../redux/hooks";
@@ -24,6 +25,7 @@ type SignInScreenProps = { Accessory?: ComponentType<SignInAccessoryProps> };
 
 export function SignInScreen({ Accessory }: SignInScreenProps): ReactElement {
   const { t } = useTranslation();
+  const timeOfDayGreeting = useClockValue(formatGreeting);
   const apiClient = useApiClient();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -48,7 +50,7 @@ export function SignInScreen({ Accessory }: SignInScreenProps): ReactElement {
 
   return (
     <AuthLayout
-      title={formatGreeting()}
+      title={timeOfDayGreeting}
       subtitle={t("auth.signInPrompt")}
       footer={
         <>

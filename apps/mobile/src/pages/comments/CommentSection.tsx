@@ -9,6 +9,7 @@ import { Row } from "../../components/Row";
 import { SectionLabel } from "../../components/SectionLabel";
 import { Text } from "../../components/Text";
 import type { StudyView } from "../../domain/StudyView";
+import { useToday } from "../../hooks/useToday";
 import { formatDateTime } from "../../i18n/formatDate";
 import { SyncStateBadge } from "../records/SyncStateBadge";
 import { CommentSheet, type CommentKind } from "./CommentSheet";
@@ -33,6 +34,7 @@ export function CommentSection({
   children,
 }: CommentSectionProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const [isAdding, setIsAdding] = useState(false);
   const { study, syncStateById } = snapshot;
   const comments = useMemo(
@@ -56,7 +58,7 @@ export function CommentSection({
               <Column flex={1} gap={2}>
                 <Row justify="space-between" isWrapping>
                   <Text weight="bold">{comment.createdByName}</Text>
-                  <Text variant="label">{formatDateTime(comment.createdAt)}</Text>
+                  <Text variant="label">{formatDateTime(comment.createdAt, today)}</Text>
                 </Row>
                 <Text>{comment.text}</Text>
                 <SyncStateBadge syncState={syncStateById.get(comment.id)} />

@@ -6,29 +6,32 @@ import { Card } from "../../components/Card";
 import { ScalePressable } from "../../components/ScalePressable";
 import { StatusBadge } from "../../components/StatusBadge";
 import { Text } from "../../components/Text";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { usePhotoUpload } from "../../hooks/usePhotoUpload";
+import { useToday } from "../../hooks/useToday";
 import { createStyles } from "../../theme/createStyles";
 import { useLayout } from "../../theme/useLayout";
 import { PhotoStateBadge } from "./PhotoStateBadge";
+import { formatPhotoSummary } from "./photoText";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { RetryUploadButton } from "./RetryUploadButton";
 
 type PhotoTileProps = {
   photo: Photo;
-  summary: string;
   workspaceId: string;
   onOpen: (photoId: string) => void;
 };
 
 export const PhotoTile = memo(function PhotoTile({
   photo,
-  summary,
   workspaceId,
   onOpen,
 }: PhotoTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact, isExpanded, hasLargeText } = useLayout();
+  const userId = useCurrentUser().id;
+  const today = useToday();
   const upload = usePhotoUpload(photo.id);
   const hasFailed = upload?.state === "failed";
   const isRetryInline = hasFailed && isExpanded && !hasLargeText;
@@ -62,7 +65,7 @@ export const PhotoTile = memo(function PhotoTile({
             {photo.caption ?? t("photos.noCaption")}
           </Text>
           <Text variant="label" numberOfLines={3}>
-            {summary}
+            {formatPhotoSummary(photo, userId, today)}
           </Text>
         </View>
       </ScalePressable>

@@ -1,5 +1,5 @@
 import type { Photo } from "@hazroom/domain/schemas/photo";
-import { useCallback, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../components/Chip";
@@ -10,13 +10,10 @@ import { RecordList } from "../../components/RecordList";
 import { Row } from "../../components/Row";
 import { SearchField } from "../../components/SearchField";
 import type { StudyTabProps } from "../../domain/navigation";
-import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useToday } from "../../hooks/useToday";
 import { PANE_GAP } from "../../theme/metrics";
 import { useLayout } from "../../theme/useLayout";
 import { CaptureTile } from "./CaptureTile";
 import { PhotosEmptyState } from "./PhotosEmptyState";
-import { formatPhotoSummary } from "./photoText";
 import { PhotoTile } from "./PhotoTile";
 import { PhotoViewer } from "./PhotoViewer";
 import { UnsavedPhotosNotice } from "./UnsavedPhotosNotice";
@@ -36,8 +33,6 @@ export function PhotosScreen({
 }: StudyTabProps): ReactNode {
   const { t } = useTranslation();
   const { sizeClass, isCompact, hasLargeText } = useLayout();
-  const userId = useCurrentUser().id;
-  const today = useToday();
   const { isDismissed, reviewDrafts } = usePhotoCapture();
   const gallery = useGallery(snapshot);
   const { filter, updateFilter, visiblePhotos, withdrawnCount } = gallery;
@@ -51,20 +46,12 @@ export function PhotosScreen({
     [hasCaptureTile, visiblePhotos],
   );
 
-  const renderItem = useCallback(
-    (item: GalleryItem) =>
-      "sha256" in item ? (
-        <PhotoTile
-          photo={item}
-          summary={formatPhotoSummary(item, userId, today)}
-          workspaceId={workspaceId}
-          onOpen={onSelect}
-        />
-      ) : (
-        <CaptureTile />
-      ),
-    [userId, today, workspaceId, onSelect],
-  );
+  const renderItem = (item: GalleryItem): ReactNode =>
+    "sha256" in item ? (
+      <PhotoTile photo={item} workspaceId={workspaceId} onOpen={onSelect} />
+    ) : (
+      <CaptureTile />
+    );
 
   const toolbar = snapshot.photos.length > 0 && (
     <Row isWrapping style={styles.toolbar}>
@@ -119,5 +106,5 @@ export function PhotosScreen({
 
 const styles = StyleSheet.create({
   toolbar: { paddingBottom: 4 },
-  search: { flexGrow: 1, flexBasis: 150, maxWidth: 420 },
+  search: { flexGrow: 1, flexBasis: 180, maxWidth: 420 },
 });

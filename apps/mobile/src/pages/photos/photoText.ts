@@ -1,7 +1,11 @@
-import { getCalendarDate } from "@hazroom/domain/lateness";
 import { formatRecordLabel } from "@hazroom/domain/recordLabels";
 import type { Photo } from "@hazroom/domain/schemas/photo";
-import { formatDateTimeInSentence, formatShortDate, formatTime } from "../../i18n/formatDate";
+import {
+  formatDateTimeInSentence,
+  formatShortDate,
+  formatTime,
+  getRelativeDay,
+} from "../../i18n/formatDate";
 import { i18n } from "../../i18n/i18n";
 
 /** "Photo 15", or "Photo" until the server has numbered it. */
@@ -15,7 +19,7 @@ export function describePhoto(photo: Photo): string {
 
 /** "P-101B · You · 10:41". A time that is not the capture time is labelled as such. */
 export function formatPhotoSummary(photo: Photo, currentUserId: string, today: string): string {
-  const isToday = getCalendarDate(new Date(photo.takenAt)) === today;
+  const isToday = getRelativeDay(photo.takenAt, today) === "today";
   const time = (isToday ? formatTime : formatShortDate)(photo.takenAt);
   return [
     photo.equipmentTag,
@@ -27,9 +31,9 @@ export function formatPhotoSummary(photo: Photo, currentUserId: string, today: s
 }
 
 /** "Taken today at 10:41 · Camera", or "Added ..." where the capture time is unknown. */
-export function formatProvenance(photo: Photo): string {
+export function formatProvenance(photo: Photo, today: string): string {
   return i18n.t(photo.isCaptureTimeKnown ? "photos.viewer.taken" : "photos.viewer.added", {
-    time: formatDateTimeInSentence(photo.takenAt),
+    time: formatDateTimeInSentence(photo.takenAt, today),
     source: i18n.t(`photos.viewer.sources.${photo.captureSource}`),
   });
 }

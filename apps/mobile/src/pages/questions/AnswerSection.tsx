@@ -14,6 +14,7 @@ import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
 import { SectionLabel } from "../../components/SectionLabel";
 import { Text } from "../../components/Text";
+import { useToday } from "../../hooks/useToday";
 import { formatDateTimeInSentence } from "../../i18n/formatDate";
 
 type AnswerSectionProps = { question: ParkedQuestion; isReadOnly: boolean };
@@ -21,6 +22,7 @@ type AnswerSectionProps = { question: ParkedQuestion; isReadOnly: boolean };
 /** The answer, or its field. Text typed before someone else's answer arrived stays editable. */
 export function AnswerSection({ question, isReadOnly }: AnswerSectionProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { values, setValues } = useFormikContext<{ answer: string }>();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { answer, answeredAt } = question;
@@ -39,7 +41,7 @@ export function AnswerSection({ question, isReadOnly }: AnswerSectionProps): Rea
               icon="TickCircle"
               message={t("questions.answer.answeredBy", {
                 name,
-                time: formatDateTimeInSentence(answeredAt),
+                time: formatDateTimeInSentence(answeredAt, today),
               })}
             />
           </Card>

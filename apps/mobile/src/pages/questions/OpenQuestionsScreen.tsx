@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/EmptyState";
 import { useApiClient } from "../../hooks/useApiClient";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { getOpenQuestionsQueryOptions } from "../../services/questions";
 import { useWorkspaceRecords } from "../records/useWorkspaceRecords";
@@ -19,7 +18,6 @@ function selectQuestions({ questions }: StudySnapshot): ParkedQuestion[] {
 
 export function OpenQuestionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
   const openRecord = useOpenRecord();
   const queryOptions = getOpenQuestionsQueryOptions(useApiClient(), useWorkspace().workspace.id);
   const records = useWorkspaceRecords(queryOptions, selectQuestions);
@@ -34,7 +32,6 @@ export function OpenQuestionsScreen(): ReactNode {
       renderItem={(question) => (
         <QuestionRow
           question={question}
-          today={today}
           syncState={question.number === null ? "pending" : undefined}
           onSelect={(id) => openRecord(question.studyId, "Parked", id)}
         />

@@ -23,6 +23,7 @@ import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useEnqueueMutation } from "../../hooks/useEnqueueMutation";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { usePrincipal } from "../../hooks/usePrincipal";
+import { useToday } from "../../hooks/useToday";
 import { formatDateTimeInSentence } from "../../i18n/formatDate";
 import { i18n } from "../../i18n/i18n";
 import { useLayout } from "../../theme/useLayout";
@@ -50,6 +51,7 @@ function describeSession(session: Session | undefined): string {
 
 export function QuestionDetail({ snapshot, question }: QuestionDetailProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { id, studyId, node, raisedByName } = question;
   const { displayName } = useCurrentUser();
   const principal = usePrincipal(snapshot);
@@ -121,7 +123,7 @@ export function QuestionDetail({ snapshot, question }: QuestionDetailProps): Rea
             leading={<Avatar name={raisedByName} tone="strong" />}
             title={raisedByName}
             subtitle={t("questions.raisedAt", {
-              time: formatDateTimeInSentence(question.raisedAt),
+              time: formatDateTimeInSentence(question.raisedAt, today),
             })}
           />
           {node !== null && <NodeTile node={node} />}

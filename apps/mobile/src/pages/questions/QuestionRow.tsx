@@ -9,14 +9,13 @@ import { ListItem } from "../../components/ListItem";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import type { SyncState } from "../../domain/StudyView";
+import { useToday } from "../../hooks/useToday";
 import { formatDateTime, formatDateTimeInSentence } from "../../i18n/formatDate";
 import { RecordTitle } from "../records/RecordTitle";
 import { SyncStateBadge } from "../records/SyncStateBadge";
 
 type QuestionRowProps = {
   question: ParkedQuestion;
-  /** Renders the row again at midnight, when "Today" becomes "Yesterday". */
-  today: string;
   isSelected?: boolean;
   syncState?: SyncState;
   onSelect: (questionId: string) => void;
@@ -29,6 +28,7 @@ export const QuestionRow = memo(function QuestionRow({
   onSelect,
 }: QuestionRowProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { id, number, text, raisedByName, raisedAt, answeredByName, answeredAt } = question;
   return (
     <ListItem isSelected={isSelected} onPress={() => onSelect(id)}>
@@ -43,7 +43,7 @@ export const QuestionRow = memo(function QuestionRow({
         {syncState ? (
           <SyncStateBadge syncState={syncState} />
         ) : (
-          <Text variant="label">{formatDateTime(raisedAt)}</Text>
+          <Text variant="label">{formatDateTime(raisedAt, today)}</Text>
         )}
       </Row>
       {answeredAt !== null && answeredByName !== null && (
@@ -51,7 +51,7 @@ export const QuestionRow = memo(function QuestionRow({
           icon="TickCircle"
           message={t("questions.answer.answeredBy", {
             name: answeredByName,
-            time: formatDateTimeInSentence(answeredAt),
+            time: formatDateTimeInSentence(answeredAt, today),
           })}
         />
       )}

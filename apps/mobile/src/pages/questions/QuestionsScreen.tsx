@@ -7,7 +7,6 @@ import { RecordList } from "../../components/RecordList";
 import { ScrollArea } from "../../components/ScrollArea";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import type { StudyTabProps } from "../../domain/navigation";
-import { useToday } from "../../hooks/useToday";
 import { useLayout } from "../../theme/useLayout";
 import { FilterToolbar } from "../records/FilterToolbar";
 import { NodeFilterChip } from "../records/NodeFilterChip";
@@ -20,7 +19,6 @@ import { useQuestionList } from "./useQuestionList";
 export function QuestionsScreen({ snapshot, selectedId, onSelect }: StudyTabProps): ReactNode {
   const { t } = useTranslation();
   const { isExpanded } = useLayout();
-  const today = useToday();
   const { study, questions, syncStateById } = snapshot;
   const { filter, changeFilter, matches, countByState, question } = useQuestionList(
     questions,
@@ -50,6 +48,7 @@ export function QuestionsScreen({ snapshot, selectedId, onSelect }: StudyTabProp
 
   /** A narrow window stays on the list, so that the next question is as quick to park. */
   function showParkedQuestion(questionId: string): void {
+    setIsParking(false);
     changeFilter({ state: "open", query: "", node: null });
     if (isExpanded) onSelect(questionId);
   }
@@ -113,7 +112,6 @@ export function QuestionsScreen({ snapshot, selectedId, onSelect }: StudyTabProp
               renderItem={(item) => (
                 <QuestionRow
                   question={item}
-                  today={today}
                   isSelected={isExpanded && item === question}
                   syncState={syncStateById.get(item.id)}
                   onSelect={onSelect}

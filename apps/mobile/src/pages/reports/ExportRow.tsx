@@ -12,6 +12,7 @@ import { Row } from "../../components/Row";
 import { StatusBadge } from "../../components/StatusBadge";
 import { Text } from "../../components/Text";
 import { TextColumn } from "../../components/TextColumn";
+import { useToday } from "../../hooks/useToday";
 import { formatDateTime } from "../../i18n/formatDate";
 import { i18n } from "../../i18n/i18n";
 import { useLayout } from "../../theme/useLayout";
@@ -33,11 +34,12 @@ function formatFileSize(byteCount: number): string {
 
 export function ExportRow({ record }: { record: Export }): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const navigation = useNavigation();
   const { isCompact } = useLayout();
   const download = useDownloadExport(record.id);
   const name = t(`reports.formats.${record.format}.name`);
-  const time = formatDateTime(record.requestedAt);
+  const time = formatDateTime(record.requestedAt, today);
   const state = record.errorCode === "photo_redacted" ? "erased" : record.state;
 
   return (
@@ -62,7 +64,7 @@ export function ExportRow({ record }: { record: Export }): ReactElement {
               <Button
                 label={t("reports.view")}
                 accessibilityLabel={t("reports.viewLabel", { time })}
-                icon="Eye"
+                icon={isCompact ? undefined : "Eye"}
                 isFlexible={isCompact}
                 onPress={() =>
                   navigation.navigate("ReportViewer", {
@@ -75,7 +77,7 @@ export function ExportRow({ record }: { record: Export }): ReactElement {
             <Button
               label={t("reports.download")}
               accessibilityLabel={t("reports.downloadLabel", { name, time })}
-              icon="DocumentDownload"
+              icon={isCompact ? undefined : "DocumentDownload"}
               variant="tonal"
               isFlexible={isCompact}
               isLoading={download.isPending}

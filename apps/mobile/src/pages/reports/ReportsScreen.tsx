@@ -9,7 +9,7 @@ import { SearchableList } from "../../components/SearchableList";
 import { SectionLabel } from "../../components/SectionLabel";
 import type { ScreenProps } from "../../domain/navigation";
 import { useStudy } from "../../hooks/useStudy";
-import { formatDateTime } from "../../i18n/formatDate";
+import { formatDateTime, getToday } from "../../i18n/formatDate";
 import { i18n } from "../../i18n/i18n";
 import { ExportFormatCard } from "./ExportFormatCard";
 import { ExportNotices } from "./ExportNotices";
@@ -23,7 +23,7 @@ function getExportSearchFields({ format, requestedByName, requestedAt }: Export)
     format,
     i18n.t(`reports.formats.${format}.name`),
     requestedByName,
-    formatDateTime(requestedAt),
+    formatDateTime(requestedAt, getToday()),
   ];
 }
 

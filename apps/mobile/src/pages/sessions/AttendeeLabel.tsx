@@ -6,27 +6,28 @@ import { Decoration } from "../../components/Decoration";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
-import type { SyncState } from "../../domain/StudyView";
+import { useSyncState } from "../../hooks/useSyncState";
 import { useLayout } from "../../theme/useLayout";
 import type { RegisterRow } from "./registerRows";
 
 export type AttendeeLabelProps = {
+  studyId: string;
   row: RegisterRow;
   /** Left out for a locked register, which shows only what was recorded at the time. */
   isEngineer?: boolean;
   isCurrentUser?: boolean;
-  syncState?: SyncState;
 };
 
 export function AttendeeLabel({
+  studyId,
   row,
   isEngineer,
   isCurrentUser,
-  syncState,
   isEditable,
 }: AttendeeLabelProps & { isEditable?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const syncState = useSyncState(studyId, row.id);
   const { company, discipline } = row;
   const memberKind = t(isEngineer ? "sessions.register.engineer" : "sessions.register.member");
   // Beside the controls there is room for one detail only.

@@ -90,7 +90,7 @@ export function CloseSessionSheet({
           <Notice
             icon="Clock"
             message={t("sessions.close.laterDate", {
-              time: formatDateTimeInSentence(session.startedAt),
+              time: formatDateTimeInSentence(session.startedAt, today),
             })}
           />
           <TileRow>
@@ -114,7 +114,7 @@ export function CloseSessionSheet({
           label={t("sessions.close.presentCount", { count: expectedRegister.length })}
         />
         {sortByRole(shownAttendances.filter(({ present }) => present)).map((attendance) => (
-          <ReadOnlyAttendeeRow key={attendance.id} row={attendance} />
+          <ReadOnlyAttendeeRow studyId={session.studyId} key={attendance.id} row={attendance} />
         ))}
       </Column>
     </FormSheet>

@@ -7,6 +7,7 @@ import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { TextColumn } from "../../components/TextColumn";
+import { useToday } from "../../hooks/useToday";
 import { formatLongDate, formatWeekdayDate } from "../../i18n/formatDate";
 import { useLayout } from "../../theme/useLayout";
 import { formatSessionName, formatSessionTimes } from "./sessionText";
@@ -28,6 +29,7 @@ export function RegisterHeader({
   onCancel,
 }: RegisterHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { isCompact } = useLayout();
   const AddGuestButton = isCompact ? IconButton : Button;
   const date = isCompact ? formatWeekdayDate(session.date) : formatLongDate(session.date);
@@ -38,7 +40,7 @@ export function RegisterHeader({
         <Text variant={isCompact ? "titleMedium" : "titleLarge"} isHeading>
           {t("sessions.register.title", { session: formatSessionName(session) })}
         </Text>
-        <Text variant="label">{formatSessionTimes(session, date)}</Text>
+        <Text variant="label">{formatSessionTimes(session, date, today)}</Text>
       </TextColumn>
       {isEditable && (
         <>

@@ -4,7 +4,6 @@ import { Divider } from "../../components/Divider";
 import { Hint } from "../../components/Hint";
 import { RecordList, type RecordSection } from "../../components/RecordList";
 import { SearchField } from "../../components/SearchField";
-import type { StudyView } from "../../domain/StudyView";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useMembers } from "../../hooks/useMembers";
 import { useSearch } from "../../hooks/useSearch";
@@ -16,7 +15,7 @@ import { getAttendeeSearchFields, type RegisterRow } from "./registerRows";
 import { useMarkAttendance } from "./useMarkAttendance";
 
 type RegisterListProps = {
-  snapshot: StudyView;
+  studyId: string;
   rows: readonly RegisterRow[];
   isEditable: boolean;
   header: ReactNode;
@@ -32,17 +31,16 @@ function groupByPresence(rows: readonly RegisterRow[]): RecordSection<RegisterRo
 }
 
 export function RegisterList({
-  snapshot,
+  studyId,
   rows,
   isEditable,
   header,
   footer,
 }: RegisterListProps): ReactNode {
   const { t } = useTranslation();
-  const { study, syncStateById } = snapshot;
   const currentUser = useCurrentUser();
   const { members } = useMembers();
-  const markAttendance = useMarkAttendance(study.id);
+  const markAttendance = useMarkAttendance(studyId);
   const [query, setQuery] = useState("");
   const [editedId, setEditedId] = useState<string>();
   const editedRow = rows.find(({ id }) => id === editedId);
@@ -53,11 +51,7 @@ export function RegisterList({
   );
 
   function renderRow(row: RegisterRow): ReactNode {
-    const labelProps = {
-      row,
-      isCurrentUser: row.userId === currentUser.id,
-      syncState: syncStateById.get(row.id),
-    };
+    const labelProps = { studyId, row, isCurrentUser: row.userId === currentUser.id };
     return (
       <>
         {isEditable ? (
@@ -104,7 +98,7 @@ export function RegisterList({
       />
       {editedRow && (
         <AttendeeDetailsSheet
-          studyId={study.id}
+          studyId={studyId}
           row={editedRow}
           onClose={() => setEditedId(undefined)}
         />

@@ -124,7 +124,7 @@ export function SessionDetail({
     <>
       <DetailPane isScrollable={false} {...(isPinned && { header, actionsNote, actions })}>
         <RegisterList
-          snapshot={snapshot}
+          studyId={study.id}
           rows={rows}
           isEditable={isEditable}
           header={listHeader}

@@ -14,7 +14,6 @@ import { formatSessionName } from "./sessionText";
 type SessionListProps = {
   snapshot: StudyView;
   sessions: readonly Session[];
-  today: string;
   highlightedId: string | undefined;
   summary: ReactNode;
   action: ReactNode;
@@ -47,9 +46,8 @@ function searchSessions(
 }
 
 export function SessionList({
-  snapshot: { attendances, syncStateById },
+  snapshot: { attendances },
   sessions,
-  today,
   highlightedId,
   summary,
   action,
@@ -84,9 +82,7 @@ export function SessionList({
       renderItem={(session) => (
         <SessionRow
           session={session}
-          isToday={session.date === today}
           isSelected={session.id === highlightedId}
-          syncState={syncStateById.get(session.id)}
           onSelect={onSelect}
         />
       )}

@@ -4,16 +4,15 @@ import { useTranslation } from "react-i18next";
 import { IconContainer } from "../../components/IconContainer";
 import { ListItem } from "../../components/ListItem";
 import { StatusBadge } from "../../components/StatusBadge";
-import type { SyncState } from "../../domain/StudyView";
+import { useSyncState } from "../../hooks/useSyncState";
+import { useToday } from "../../hooks/useToday";
 import { formatWeekdayDate } from "../../i18n/formatDate";
 import { SyncStateBadge } from "../records/SyncStateBadge";
 import { formatSessionName, formatSessionTimes } from "./sessionText";
 
 type SessionRowProps = {
   session: Session;
-  isToday: boolean;
   isSelected: boolean;
-  syncState: SyncState | undefined;
   onSelect: (sessionId: string) => void;
 };
 
@@ -21,18 +20,22 @@ const ICON_BY_STATE = { open: "Profile2User", closed: "Lock", canceled: "Forbidd
 
 export const SessionRow = memo(function SessionRow({
   session,
-  isToday,
   isSelected,
-  syncState,
   onSelect,
 }: SessionRowProps): ReactNode {
   const { t } = useTranslation();
-  const { id, state, date } = session;
+  const today = useToday();
+  const { id, studyId, state, date } = session;
+  const syncState = useSyncState(studyId, id);
   const isOpen = state === "open";
   return (
     <ListItem
       title={formatSessionName(session)}
-      subtitle={formatSessionTimes(session, isToday ? t("common.today") : formatWeekdayDate(date))}
+      subtitle={formatSessionTimes(
+        session,
+        date === today ? t("common.today") : formatWeekdayDate(date),
+        today,
+      )}
       leading={<IconContainer icon={ICON_BY_STATE[state]} tone={isOpen ? "strong" : "neutral"} />}
       trailing={
         <StatusBadge label={t(`sessions.states.${state}`)} tone={isOpen ? "info" : "neutral"} />

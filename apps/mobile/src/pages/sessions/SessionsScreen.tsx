@@ -71,9 +71,8 @@ export function SessionsScreen({
       onSelect={onSelect}
       list={
         <SessionList
-          snapshot={snapshot}
+          snapshot={summarySnapshot}
           sessions={sessions}
-          today={today}
           highlightedId={isExpanded ? session.id : undefined}
           summary={
             currentSession && (

@@ -9,12 +9,16 @@ export function formatSessionName({ number }: Session): string {
 }
 
 /** "Today · started 09:02" or "Tue 9 Mar · 09:00–15:40", for a `date` that is already formatted. */
-export function formatSessionTimes({ state, startedAt, endedAt }: Session, date: string): string {
+export function formatSessionTimes(
+  { state, startedAt, endedAt }: Session,
+  date: string,
+  today: string,
+): string {
   const start = formatTime(startedAt);
   if (state !== "closed" || endedAt === null)
     return i18n.t("sessions.startedAt", { date, time: start });
   const end = moment(endedAt).isSame(startedAt, "day")
     ? formatTime(endedAt)
-    : formatDateTime(endedAt);
+    : formatDateTime(endedAt, today);
   return i18n.t("sessions.heldAt", { date, start, end });
 }

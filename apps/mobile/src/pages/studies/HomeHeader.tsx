@@ -11,6 +11,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { useSurfaceStyles } from "../../components/surfaceStyles";
 import { Text } from "../../components/Text";
 import type { HomeTabParamList } from "../../domain/navigation";
+import { useClockValue } from "../../hooks/useClockValue";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatGreeting } from "../../i18n/formatDate";
@@ -19,6 +20,7 @@ import { useLayout } from "../../theme/useLayout";
 
 export function HomeHeader({ tabName }: { tabName: keyof HomeTabParamList }): ReactNode {
   const { t } = useTranslation();
+  const timeOfDayGreeting = useClockValue(formatGreeting);
   const navigation = useNavigation();
   const surfaceStyles = useSurfaceStyles();
   const { isCompact } = useLayout();
@@ -26,7 +28,7 @@ export function HomeHeader({ tabName }: { tabName: keyof HomeTabParamList }): Re
   const { workspace } = useWorkspace();
 
   const greeting = t("studies.greeting", {
-    greeting: formatGreeting(),
+    greeting: timeOfDayGreeting,
     name: displayName.split(" ")[0] ?? displayName,
   });
   const wideSubtitle = tabName === "Studies" ? greeting : t("studies.settingsSubtitle");

@@ -9,6 +9,7 @@ import { Icon } from "../../components/Icon";
 import { ScalePressable } from "../../components/ScalePressable";
 import { Text } from "../../components/Text";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useToday } from "../../hooks/useToday";
 import { formatDateTimeInSentence } from "../../i18n/formatDate";
 import { createStyles } from "../../theme/createStyles";
 import { LARGE_TOUCH_TARGET, RADIUS } from "../../theme/metrics";
@@ -16,6 +17,7 @@ import { useLayout } from "../../theme/useLayout";
 
 export function OpenSessionCard({ study }: { study: StudySummary }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const styles = useStyles();
   const { isCompact, isExpanded, hasLargeText } = useLayout();
   const openRecord = useOpenRecord();
@@ -25,7 +27,7 @@ export function OpenSessionCard({ study }: { study: StudySummary }): ReactNode {
   const isBrief = isCompact || hasLargeText;
   const status = t("studies.openSession.title", { number: session.number });
   const facts = [
-    t("studies.openSession.started", { time: formatDateTimeInSentence(session.startedAt) }),
+    t("studies.openSession.started", { time: formatDateTimeInSentence(session.startedAt, today) }),
     t("studies.openSession.present", { count: session.presentCount }),
   ];
   const reviewNote =

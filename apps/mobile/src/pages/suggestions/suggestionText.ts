@@ -30,11 +30,11 @@ export function formatDecider({ state, decidedByName }: Suggestion): string {
 }
 
 /** Returns a sentence with the decider, the time and any reason. */
-export function formatDecision(suggestion: Suggestion): string {
+export function formatDecision(suggestion: Suggestion, today: string): string {
   const { decidedAt, rejectReason: reason } = suggestion;
   const decision = formatDecider(suggestion);
   if (decidedAt === null) return decision;
-  const time = formatDateTimeInSentence(decidedAt);
+  const time = formatDateTimeInSentence(decidedAt, today);
   return reason === null
     ? i18n.t("suggestions.decision.sentence", { decision, time })
     : i18n.t("suggestions.decision.sentenceWithReason", { decision, time, reason });

@@ -10,6 +10,7 @@ import { showErrorToast } from "../../components/toast";
 import type { OutboxError, OutboxItem } from "../../domain/OutboxItem";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useOutbox } from "../../hooks/useOutbox";
+import { useToday } from "../../hooks/useToday";
 import { ConflictComparison } from "./ConflictComparison";
 import { copyText } from "../../components/copyText";
 import {
@@ -34,6 +35,7 @@ export const RejectedItemCard = memo(function RejectedItemCard({
   onDiscard,
 }: RejectedItemCardProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { retryItem } = useOutbox();
   const openRecord = useOpenRecord();
   const text = formatItemText(item);
@@ -47,7 +49,7 @@ export const RejectedItemCard = memo(function RejectedItemCard({
         variant="plain"
         leading={<OutboxItemIcon item={item} />}
         title={formatItemTitle(item)}
-        subtitle={formatItemOrigin(item)}
+        subtitle={formatItemOrigin(item, today)}
         trailing={<OutboxItemBadge item={item} />}
       />
       {current && mutation ? (

@@ -7,6 +7,7 @@ import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import type { OutboxItem } from "../../domain/OutboxItem";
 import { copyText } from "../../components/copyText";
+import { useToday } from "../../hooks/useToday";
 import { formatItemOrigin, formatItemText, formatItemTitle } from "./describeOutboxItem";
 import { OutboxItemBadge } from "./OutboxItemBadge";
 import { OutboxItemIcon } from "./OutboxItemIcon";
@@ -18,6 +19,7 @@ export const WaitingItemRow = memo(function WaitingItemRow({
   onDiscard,
 }: WaitingItemRowProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const title = formatItemTitle(item);
   const text = formatItemText(item);
   return (
@@ -47,7 +49,7 @@ export const WaitingItemRow = memo(function WaitingItemRow({
         }
       >
         <Text numberOfLines={2}>{text.replaceAll("\n", " · ")}</Text>
-        <Text variant="label">{formatItemOrigin(item)}</Text>
+        <Text variant="label">{formatItemOrigin(item, today)}</Text>
       </ListItem>
     </View>
   );

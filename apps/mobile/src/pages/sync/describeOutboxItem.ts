@@ -83,9 +83,9 @@ export function formatItemTitle(item: OutboxItem): string {
     : title;
 }
 
-export function formatItemOrigin(item: OutboxItem): string {
+export function formatItemOrigin(item: OutboxItem, today: string): string {
   const time = item.kind === "photo" ? item.photo.takenAt : item.mutation.occurredAt;
-  return [item.studyTitle, formatDateTime(time)].filter(Boolean).join(" · ");
+  return [item.studyTitle, formatDateTime(time, today)].filter(Boolean).join(" · ");
 }
 
 /** Everything that the author entered, one value to a line. */

@@ -9,6 +9,7 @@ import { IconContainer } from "../../../components/IconContainer";
 import { Row } from "../../../components/Row";
 import { ScalePressable } from "../../../components/ScalePressable";
 import { Text } from "../../../components/Text";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTime, formatTime } from "../../../i18n/formatDate";
 import { createStyles } from "../../../theme/createStyles";
 import { LARGE_TOUCH_TARGET } from "../../../theme/metrics";
@@ -42,6 +43,7 @@ export const EventRow = memo(function EventRow({
   onToggle,
 }: EventRowProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const styles = useStyles();
   const { isCompact, isNarrow, hasLargeText } = useLayout();
   const { action, at, targetId, workspaceId } = event;
@@ -59,8 +61,11 @@ export const EventRow = memo(function EventRow({
   const deviceTime = findDeviceTime(event);
   const bothTimes =
     deviceTime &&
-    t("audit.events.bothTimes", { occurredAt: formatDateTime(deviceTime), at: formatDateTime(at) });
-  const time = bothTimes ?? (isTimeline ? formatTime(at) : formatDateTime(at));
+    t("audit.events.bothTimes", {
+      occurredAt: formatDateTime(deviceTime, today),
+      at: formatDateTime(at, today),
+    });
+  const time = bothTimes ?? (isTimeline ? formatTime(at) : formatDateTime(at, today));
   const lines = [summary, hasTimeColumn ? bothTimes : time + SEPARATOR + sequenceLabel];
 
   return (

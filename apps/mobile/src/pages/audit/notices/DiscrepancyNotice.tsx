@@ -6,6 +6,7 @@ import { Dialog } from "../../../components/Dialog";
 import { IconContainer } from "../../../components/IconContainer";
 import { ListItem } from "../../../components/ListItem";
 import { Notice } from "../../../components/Notice";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTimeInSentence } from "../../../i18n/formatDate";
 import { readTreeHead } from "../../../sync/integrity/checkpointVerification";
 
@@ -18,6 +19,7 @@ type DiscrepancyNoticeProps = {
 /** States the discrepancies that are on record. It cannot be dismissed. */
 export function DiscrepancyNotice({ discrepancies, children }: DiscrepancyNoticeProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   if (discrepancies.length === 0) return null;
 
@@ -37,7 +39,7 @@ export function DiscrepancyNotice({ discrepancies, children }: DiscrepancyNotice
         >
           {discrepancies.map(({ id, studyId, checkpoint, reportedByName, reportedAt }) => {
             const head = readTreeHead(checkpoint, studyId);
-            const time = formatDateTimeInSentence(reportedAt);
+            const time = formatDateTimeInSentence(reportedAt, today);
             return (
               <ListItem
                 key={id}

@@ -14,6 +14,7 @@ import { showErrorToast } from "../../../components/toast";
 import type { RetainedCopy } from "../../../domain/integrity";
 import { useCachedStudy } from "../../../hooks/useCachedStudy";
 import { useAcknowledgeRetainedCopy, useRetainedSnapshot } from "../../../hooks/useIntegrity";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTimeInSentence } from "../../../i18n/formatDate";
 import { createLabelLookup } from "../events/recordLookup";
 import { CopyDifferenceCard } from "./CopyDifferenceCard";
@@ -23,6 +24,7 @@ type RetainedCopyDialogProps = { copy: RetainedCopy; onClose: () => void };
 
 export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const acknowledgeCopy = useAcknowledgeRetainedCopy();
   const snapshotQuery = useRetainedSnapshot(copy.id);
   const snapshot = snapshotQuery.data ?? undefined;
@@ -32,7 +34,7 @@ export function RetainedCopyDialog({ copy, onClose }: RetainedCopyDialogProps): 
     [snapshot, current],
   );
   const findLabel = createLabelLookup(snapshot);
-  const time = formatDateTimeInSentence(copy.detectedAt);
+  const time = formatDateTimeInSentence(copy.detectedAt, today);
 
   function copyToClipboard(): void {
     const records = differences.map((difference) => formatCopyDifference(difference, findLabel));

@@ -14,6 +14,7 @@ import { ListItem } from "../../../components/ListItem";
 import { StatusBadge } from "../../../components/StatusBadge";
 import { Text } from "../../../components/Text";
 import { usePrincipal } from "../../../hooks/usePrincipal";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTime } from "../../../i18n/formatDate";
 import { OpenItemsCard } from "./OpenItemsCard";
 import { useSignOffs } from "./useSignOffs";
@@ -22,6 +23,7 @@ type SignOffCardProps = { snapshot: StudySnapshot; onSignOff: () => void };
 
 export function SignOffCard({ snapshot, onSignOff }: SignOffCardProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const navigation = useNavigation();
   const { id: studyId, status } = snapshot.study;
   const canSignOff = hasPermission(usePrincipal(snapshot), "study.sign_off");
@@ -31,7 +33,10 @@ export function SignOffCard({ snapshot, onSignOff }: SignOffCardProps): ReactNod
   const badgeLabel = isSigned ? changesLabel : t("audit.signOff.none");
 
   const describeCoverage = ({ signedAt, signedSequence }: SignOff): string =>
-    t("audit.signOff.coverage", { time: formatDateTime(signedAt), sequence: signedSequence });
+    t("audit.signOff.coverage", {
+      time: formatDateTime(signedAt, today),
+      sequence: signedSequence,
+    });
 
   function renderAction(): ReactNode {
     if (status === "archived")

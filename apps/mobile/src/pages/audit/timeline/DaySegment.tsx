@@ -5,6 +5,7 @@ import { Row } from "../../../components/Row";
 import { StatusBadge } from "../../../components/StatusBadge";
 import { useSurfaceStyles } from "../../../components/surfaceStyles";
 import { Text } from "../../../components/Text";
+import { useToday } from "../../../hooks/useToday";
 import { formatDayHeading } from "../../../i18n/formatDate";
 import { RADIUS } from "../../../theme/metrics";
 import { useLayout } from "../../../theme/useLayout";
@@ -26,6 +27,7 @@ export function DaySegment({
   children,
 }: DaySegmentProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { isExpanded } = useLayout();
   const { surface } = useSurfaceStyles();
 
@@ -43,7 +45,7 @@ export function DaySegment({
       {isFirst && (
         <Row justify="space-between" isWrapping style={styles.heading}>
           <Text variant="titleLarge" isHeading>
-            {formatDayHeading(at)}
+            {formatDayHeading(at, today)}
           </Text>
           {isNewest && <StatusBadge label={t("audit.timeline.immutable")} icon="Lock" />}
         </Row>

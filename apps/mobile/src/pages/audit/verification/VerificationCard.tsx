@@ -5,6 +5,7 @@ import { Card } from "../../../components/Card";
 import { IconButton } from "../../../components/IconButton";
 import { Notice } from "../../../components/Notice";
 import { Row } from "../../../components/Row";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTimeInSentence } from "../../../i18n/formatDate";
 import { getErrorMessage } from "../../../i18n/getErrorMessage";
 import { i18n } from "../../../i18n/i18n";
@@ -17,7 +18,10 @@ import { Verdict, type VerdictProps } from "./Verdict";
 /** The rest of the ring stands for the server's check, which reports no progress. */
 const DEVICE_PROGRESS_SHARE = 0.9;
 
-function getVerdict({ progress, result, newerEventCount }: VerificationState): VerdictProps {
+function getVerdict(
+  { progress, result, newerEventCount }: VerificationState,
+  today: string,
+): VerdictProps {
   const { t } = i18n;
   if (progress) {
     const isDeviceDone = progress.done >= progress.total;
@@ -35,7 +39,7 @@ function getVerdict({ progress, result, newerEventCount }: VerificationState): V
     return { state: "unchecked", title, message: t("audit.verification.uncheckedHint") };
   }
 
-  const time = formatDateTimeInSentence(result.checkedAt);
+  const time = formatDateTimeInSentence(result.checkedAt, today);
   const checkedAt = t("audit.verification.checkedAt", { time });
   if (result.failures.length === 1 && result.failures[0]?.code === "signer_untrusted") {
     const title = t("audit.verification.unconfirmed");
@@ -62,9 +66,10 @@ function getVerdict({ progress, result, newerEventCount }: VerificationState): V
 
 export function VerificationCard({ studyId }: { studyId: string }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const verification = useStudyVerification(studyId);
   const { result, progress, error, startVerification } = verification;
-  const verdict = getVerdict(verification);
+  const verdict = getVerdict(verification, today);
   const [isCheckpointOpen, setIsCheckpointOpen] = useState(false);
 
   return (

@@ -7,6 +7,7 @@ import { Hint } from "../../../components/Hint";
 import { LabeledValue } from "../../../components/LabeledValue";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
+import { useToday } from "../../../hooks/useToday";
 import { RecordHistory } from "../../audit/RecordHistory";
 import { formatEvidenceLabels } from "../photoLists";
 import { PhotoStateBadge } from "../PhotoStateBadge";
@@ -16,6 +17,7 @@ import { PhotoActions, type PhotoActionsProps } from "./PhotoActions";
 
 export function PhotoDetails(props: PhotoActionsProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { snapshot, photo } = props;
   const fields = [
     { label: t("common.node"), value: photo.node },
@@ -38,7 +40,7 @@ export function PhotoDetails(props: PhotoActionsProps): ReactNode {
         </Decoration>
         <Column flex={1} gap={0}>
           <Text weight="semibold">{photo.takenByName}</Text>
-          <Text variant="label">{formatProvenance(photo)}</Text>
+          <Text variant="label">{formatProvenance(photo, today)}</Text>
         </Column>
       </Row>
       {!photo.isCaptureTimeKnown && <Hint message={t("photos.viewer.timeUnknown")} icon="Clock" />}

@@ -7,6 +7,7 @@ import { Card } from "../../../components/Card";
 import { Column } from "../../../components/Column";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
+import { useToday } from "../../../hooks/useToday";
 import { PhotoStateBadge } from "../PhotoStateBadge";
 import { formatProvenance } from "../photoText";
 
@@ -15,6 +16,7 @@ type PhotoSummaryProps = { photo: Photo; onShowDetails: () => void };
 /** The essentials under the photo, where there is no room for the side panel. */
 export function PhotoSummary({ photo, onShowDetails }: PhotoSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <Card padding={16} style={styles.card}>
       <Column gap={2}>
@@ -24,7 +26,7 @@ export function PhotoSummary({ photo, onShowDetails }: PhotoSummaryProps): React
         <Text variant="label" numberOfLines={1}>
           {[photo.equipmentTag, photo.takenByName].filter(Boolean).join(" · ")}
         </Text>
-        <Text variant="label">{formatProvenance(photo)}</Text>
+        <Text variant="label">{formatProvenance(photo, today)}</Text>
       </Column>
       <Row justify="space-between" isWrapping>
         <PhotoStateBadge photo={photo} />

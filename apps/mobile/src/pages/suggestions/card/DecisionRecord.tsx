@@ -9,6 +9,7 @@ import { Hint } from "../../../components/Hint";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
 import { useOpenRecord } from "../../../hooks/useOpenRecord";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTime } from "../../../i18n/formatDate";
 import { RaiseAgainButton } from "../decision/RaiseAgainButton";
 import type { Decider } from "../decision/useDecider";
@@ -16,6 +17,7 @@ import { formatDecider, formatRecommendationLabel } from "../suggestionText";
 import type { SuggestionLinks } from "./useSuggestionLinks";
 
 export function DecisionRecord({ suggestion }: { suggestion: Suggestion }): ReactNode {
+  const today = useToday();
   const { decidedByName, decidedAt } = suggestion;
   if (decidedByName === null || decidedAt === null) return null;
   return (
@@ -25,7 +27,7 @@ export function DecisionRecord({ suggestion }: { suggestion: Suggestion }): Reac
       </Decoration>
       <Column gap={0} flex={1}>
         <Text variant="titleMedium">{formatDecider(suggestion)}</Text>
-        <Text variant="label">{formatDateTime(decidedAt)}</Text>
+        <Text variant="label">{formatDateTime(decidedAt, today)}</Text>
       </Column>
     </Row>
   );

@@ -9,6 +9,7 @@ import { DetailPane } from "../../../components/DetailPane";
 import { Notice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useToday } from "../../../hooks/useToday";
 import { useLayout } from "../../../theme/useLayout";
 import { RecordHistory } from "../../audit/RecordHistory";
 import { DeciderNote } from "../decision/DeciderNote";
@@ -53,6 +54,7 @@ export const SuggestionDetail = memo(function SuggestionDetail({
   onDismissDecided,
 }: SuggestionDetailProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { isCompact, hasLargeText } = useLayout();
   const isOnline = useIsOnline();
   const isArchived = snapshot.study.status === "archived";
@@ -121,7 +123,7 @@ export const SuggestionDetail = memo(function SuggestionDetail({
           <Notice
             icon="UserTick"
             title={formatConflictTitle(suggestion, decider.membership.userId)}
-            message={formatDecision(suggestion)}
+            message={formatDecision(suggestion, today)}
             action={{ label: t("common.next"), onPress: () => openNext(suggestion) }}
           />
         )}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { IconName } from "../../../components/icons";
 import { Notice } from "../../../components/Notice";
+import { useToday } from "../../../hooks/useToday";
 import { DrawingViewer } from "../drawings/DrawingViewer";
 import { formatDecision, formatSuggestionLabel } from "../suggestionText";
 import type { SuggestionLinks } from "./useSuggestionLinks";
@@ -19,6 +20,7 @@ export function SuggestionNotices({
   onSelect,
 }: SuggestionNoticesProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const [viewedDrawing, setViewedDrawing] = useState<Drawing | null>(null);
   const { predecessor, successor, nearDuplicate, newerRevision } = links;
 
@@ -26,7 +28,7 @@ export function SuggestionNotices({
     relation: "raisedFrom" | "raisedAs" | "nearDuplicate",
     icon: IconName,
     other: Suggestion,
-    message = formatDecision(other),
+    message = formatDecision(other, today),
   ): ReactNode {
     const label = formatSuggestionLabel(other);
     return (
@@ -49,7 +51,7 @@ export function SuggestionNotices({
           predecessor,
           t("suggestions.card.raiseReason", {
             reason: suggestion.supersedeReason ?? "",
-            decision: formatDecision(predecessor),
+            decision: formatDecision(predecessor, today),
           }),
         )}
       {successor && renderLink("raisedAs", "RotateLeft", successor)}

@@ -6,6 +6,7 @@ import { Dialog } from "../../../components/Dialog";
 import { Hint } from "../../../components/Hint";
 import { Notice } from "../../../components/Notice";
 import { ReasonDialog } from "../../../components/ReasonDialog";
+import { useToday } from "../../../hooks/useToday";
 import type { SuggestionLinks } from "../card/useSuggestionLinks";
 import type { ReviewQueue } from "../queue/useReviewQueue";
 import { SuggestionSummary } from "../SuggestionSummary";
@@ -33,6 +34,7 @@ export function DecisionDialogs({
   onDismissDecided,
 }: DecisionDialogsProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { userId, displayName: name } = decider.membership;
   const { conflict, confirmation } = flow;
 
@@ -49,7 +51,7 @@ export function DecisionDialogs({
       <Dialog
         icon="UserTick"
         title={formatConflictTitle(conflict, userId)}
-        subtitle={`${formatDecision({ ...conflict, rejectReason: null })} ${result}`}
+        subtitle={`${formatDecision({ ...conflict, rejectReason: null }, today)} ${result}`}
         onClose={flow.closeConflict}
         actions={
           <>
@@ -79,7 +81,7 @@ export function DecisionDialogs({
         <Notice
           icon="UserTick"
           title={formatConflictTitle(suggestion, userId)}
-          message={formatDecision(suggestion)}
+          message={formatDecision(suggestion, today)}
         />
       )}
       <SuggestionSummary suggestion={suggestion} />

@@ -8,7 +8,7 @@ import { showErrorToast, showToast } from "../../../components/toast";
 import { useDependencies } from "../../../hooks/useDependencies";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useRefreshStudy } from "../../../hooks/useRefreshStudy";
-import { formatDateTimeInSentence } from "../../../i18n/formatDate";
+import { formatDateTimeInSentence, getToday } from "../../../i18n/formatDate";
 import { i18n } from "../../../i18n/i18n";
 import { submitDecision } from "../../../services/suggestions";
 import { formatRecommendationLabel, formatSuggestionLabel } from "../suggestionText";
@@ -131,7 +131,7 @@ export function useDecideSuggestion({
 function announceDecision({ suggestion, recommendation }: DecisionResult): void {
   const { state, decidedByName: name, decidedAt } = suggestion;
   if (state === "pending" || name === null || decidedAt === null) return;
-  const time = formatDateTimeInSentence(decidedAt);
+  const time = formatDateTimeInSentence(decidedAt, getToday());
   const label = recommendation && formatRecommendationLabel(recommendation);
   playSuccessHaptic();
   showToast({

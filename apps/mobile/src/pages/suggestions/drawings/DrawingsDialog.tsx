@@ -15,6 +15,7 @@ import { NoResults } from "../../../components/NoResults";
 import { SearchField } from "../../../components/SearchField";
 import { usePrincipal } from "../../../hooks/usePrincipal";
 import { useSearch } from "../../../hooks/useSearch";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTimeInSentence } from "../../../i18n/formatDate";
 import { AddDrawingSheet } from "./AddDrawingSheet";
 import { DrawingViewer } from "./DrawingViewer";
@@ -33,6 +34,7 @@ function compareDrawings(first: Drawing, second: Drawing): number {
 
 export function DrawingsDialog({ snapshot, onClose }: DrawingsDialogProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const [query, setQuery] = useState("");
   const [isAdding, setIsAdding] = useState(false);
   const [viewedDrawing, setViewedDrawing] = useState<Drawing | null>(null);
@@ -43,7 +45,7 @@ export function DrawingsDialog({ snapshot, onClose }: DrawingsDialogProps): Reac
 
   function renderDrawing(drawing: Drawing): ReactNode {
     const addedAt = t("suggestions.drawings.addedAt", {
-      time: formatDateTimeInSentence(drawing.createdAt),
+      time: formatDateTimeInSentence(drawing.createdAt, today),
     });
     return (
       <ListItem

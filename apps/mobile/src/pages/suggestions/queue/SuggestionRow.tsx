@@ -5,6 +5,7 @@ import { Hint } from "../../../components/Hint";
 import { ListItem } from "../../../components/ListItem";
 import { Row } from "../../../components/Row";
 import { Text } from "../../../components/Text";
+import { useToday } from "../../../hooks/useToday";
 import { formatDateTime } from "../../../i18n/formatDate";
 import { ConfidenceLabel } from "../ConfidenceLabel";
 import { KindBadge } from "../KindBadge";
@@ -24,6 +25,7 @@ export const SuggestionRow = memo(function SuggestionRow({
   onSelect,
 }: SuggestionRowProps): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { id, kind, text, confidence, deviation, state, decidedAt, rejectReason, supersedesId } =
     suggestion;
   const label = formatSuggestionLabel(suggestion);
@@ -48,7 +50,7 @@ export const SuggestionRow = memo(function SuggestionRow({
       {isInHistory && decidedAt !== null && (
         <Hint
           icon={state === "accepted" ? "TickCircle" : "CloseCircle"}
-          message={`${formatDecider(suggestion)}\n${[formatDateTime(decidedAt), rejectReason].filter(Boolean).join(" · ")}`}
+          message={`${formatDecider(suggestion)}\n${[formatDateTime(decidedAt, today), rejectReason].filter(Boolean).join(" · ")}`}
         />
       )}
     </ListItem>
