@@ -60,12 +60,13 @@ it("frees the file of an accepted, an invalid and an oversized upload before it 
 });
 
 it.each([
-  ["a full disk", Object.assign(new Error("ENOSPC"), { code: "ENOSPC", syscall: "write" })],
-  ["a programming error", new TypeError("unexpected")],
-])("answers an upload with 500, not as invalid, after %s", async (_description, error) => {
+  ["a full disk", () => Promise.reject(Object.assign(new Error("ENOSPC"), { syscall: "write" }))],
+  ["a partial write", () => Promise.resolve({ bytesWritten: 0, buffers: [] })],
+  ["a programming error", () => Promise.reject(new TypeError("unexpected"))],
+])("answers an upload with 500, not as invalid, after %s", async (_description, writeChunks) => {
   const { admin, study } = await createStudyFixture(server);
   const file = await openTemporaryFile();
-  vi.spyOn(file, "appendFile").mockRejectedValue(error);
+  vi.spyOn(file, "writev").mockImplementation(writeChunks);
   vi.mocked(openTemporaryFile).mockResolvedValueOnce(file);
   vi.spyOn(console, "error").mockReturnValueOnce();
 

@@ -1,5 +1,7 @@
 import type { FileHandle } from "node:fs/promises";
-import type { Readable } from "node:stream";
+import { Writable, type Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { callbackify } from "node:util";
 import { createValidationError, DomainError } from "@hazroom/domain/errors";
 import type { FastifyRequest } from "fastify";
 import { watchByteCount } from "../../http/requestBody";
@@ -33,11 +35,20 @@ async function saveFilePart(
   maxFileBytes: number,
 ): Promise<void> {
   let byteCount = 0;
-  for await (const chunk of content as AsyncIterable<Buffer>) {
-    byteCount += chunk.length;
-    if (byteCount > maxFileBytes) throw createSizeError(maxFileBytes);
-    await file.appendFile(chunk);
-  }
+  // `writev` takes the chunks as they arrived. Joining them would double an upload's garbage.
+  const output = new Writable({
+    highWaterMark: WRITE_BUFFER_BYTES,
+    writev: callbackify(async (writes: { chunk: Buffer }[]) => {
+      const chunks = writes.map(({ chunk }) => chunk);
+      const chunkByteCount = chunks.reduce((sum, { length }) => sum + length, 0);
+      byteCount += chunkByteCount;
+      if (byteCount > maxFileBytes) throw createSizeError(maxFileBytes);
+      const { bytesWritten } = await file.writev(chunks);
+      if (bytesWritten < chunkByteCount)
+        throw new RangeError(`wrote ${bytesWritten} of ${chunkByteCount} bytes`);
+    }),
+  });
+  await pipeline(content, output);
 }
 
 async function readParts(
@@ -53,7 +64,7 @@ async function readParts(
     fields: MAX_FIELD_COUNT,
     fieldSize: MAX_FIELD_BYTES,
   };
-  for await (const part of request.parts({ limits, fileHwm: WRITE_BUFFER_BYTES })) {
+  for await (const part of request.parts({ limits })) {
     const rejectPart = (message: string): never => {
       throw createValidationError({ path: part.fieldname, message });
     };

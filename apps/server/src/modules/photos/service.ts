@@ -1,17 +1,16 @@
-import { hash, randomBytes, randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import type { FileHandle } from "node:fs/promises";
 import { createIdConflictError, DomainError } from "@hazroom/domain/errors";
 import type { Photo, RedactPhotoBody, UploadPhotoBody } from "@hazroom/domain/schemas/photo";
 import type { ServerContext } from "../../context";
 import { enqueueJob } from "../../infrastructure/jobs/job";
-import { readTemporaryFile } from "../../infrastructure/temporaryFile";
 import type { MemberActor } from "../access/actor";
 import { eraseExportsContainingPhoto } from "../exports/erasure";
 import { findRecord, getRecord } from "../records/repository";
 import { writeStudy } from "../write-path/writeStudy";
-import { decodePhoto } from "./decodePhoto";
 import { ERASE_PHOTO_JOB, erasePhotoFiles } from "./jobs";
-import { getPhotoKey, getThumbnailKey } from "./storageKeys";
+import { deletePhotoFiles, storePhotoFiles } from "./photoFiles";
+import { getPhotoKey } from "./storageKeys";
 
 type UploadResult = { photo: Photo; isReplay: boolean };
 
@@ -56,26 +55,9 @@ export async function uploadPhoto(
   const existingPhoto = await findRecord(context.database, "photo", studyId, id);
   if (existingPhoto !== null) return resolveReplay(existingPhoto, member, sha256);
 
-  const bytes = await readTemporaryFile(file);
-  const actualSha256 = hash("sha256", bytes);
-  if (actualSha256 !== sha256) {
-    throw new DomainError("checksum_mismatch", `file has SHA-256 ${actualSha256}, not ${sha256}`);
-  }
-  const { width, height, thumbnail } = await decodePhoto(bytes);
   const storageKey = getPhotoKey(studyId, id, randomBytes(8).toString("hex"));
-  const thumbnailKey = getThumbnailKey(storageKey);
-  const deleteFiles = (): Promise<unknown> =>
-    Promise.allSettled([storageKey, thumbnailKey].map(fileStorage.deleteFile));
-
-  const fileWrites = [
-    fileStorage.writeFile(storageKey, bytes),
-    fileStorage.writeFile(thumbnailKey, thumbnail),
-  ];
-  await Promise.all(fileWrites).catch(async (error: unknown) => {
-    await Promise.allSettled(fileWrites);
-    await deleteFiles();
-    throw error;
-  });
+  const image = await storePhotoFiles(fileStorage, storageKey, file, sha256);
+  const deleteFiles = (): Promise<void> => deletePhotoFiles(fileStorage, storageKey);
 
   const result = await commitPhoto(context, member, {
     id,
@@ -85,10 +67,7 @@ export async function uploadPhoto(
     storageKey,
     uploadState: "uploaded",
     sha256,
-    thumbnailSha256: hash("sha256", thumbnail),
-    width,
-    height,
-    byteCount: bytes.length,
+    ...image,
     caption: fields.caption ?? null,
     node: fields.node ?? null,
     equipmentTag: fields.equipmentTag ?? null,
