@@ -13,8 +13,11 @@ function listFontPaths(weight: string): string[] {
     resolveFontPath("inter", "Inter", weight),
     resolveFontPath("noto-sans", "NotoSans", weight),
     resolveFontPath("noto-sans-arabic", "NotoSansArabic", weight),
+    resolveFontPath("noto-sans-hebrew", "NotoSansHebrew", weight),
+    resolveFontPath("noto-sans-thai", "NotoSansThai", weight),
     resolveFontPath("noto-sans-math", "NotoSansMath", "400Regular"),
     resolveFontPath("noto-sans-sc", "NotoSansSC", weight),
+    resolveFontPath("noto-sans-kr", "NotoSansKR", weight),
   ];
 }
 

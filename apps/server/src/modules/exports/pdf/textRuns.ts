@@ -9,7 +9,7 @@ export type TextRun = { text: string; font: Font };
 export type TextDirection = "ltr" | "rtl";
 
 const bidi = createBidi();
-const ARABIC = /\p{Script=Arabic}/u;
+const RIGHT_TO_LEFT_SCRIPT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 /**
  * Returns `text` with printable characters and line feeds only. A character that no font has is
@@ -30,7 +30,8 @@ export function toPrintableText(text: string, variant: TextStyle["variant"]): st
 
 export function getParagraphDirection(paragraph: string): TextDirection {
   const isRightToLeft =
-    ARABIC.test(paragraph) && bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1;
+    RIGHT_TO_LEFT_SCRIPT.test(paragraph) &&
+    bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1;
   return isRightToLeft ? "rtl" : "ltr";
 }
 
@@ -58,8 +59,10 @@ export function splitRuns(
     if (lastRun?.font === font) lastRun.text += character;
     else runs.push({ text: character, font });
   }
-  // fontkit shapes Arabic in logical order and then reverses the glyphs itself.
+  // fontkit shapes these scripts in logical order and then reverses the glyphs itself.
   return runs.map((run) =>
-    ARABIC.test(run.text) ? { ...run, text: Array.from(run.text).reverse().join("") } : run,
+    RIGHT_TO_LEFT_SCRIPT.test(run.text)
+      ? { ...run, text: Array.from(run.text).reverse().join("") }
+      : run,
   );
 }
