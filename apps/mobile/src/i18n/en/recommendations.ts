@@ -50,6 +50,7 @@ export const recommendations = {
     label: "Status: {{status}}",
     since: "Since {{date}}",
     notYet: "Not yet",
+    skipped: "Skipped",
   },
   owner: {
     label: "Owner",

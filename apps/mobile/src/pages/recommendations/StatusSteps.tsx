@@ -1,3 +1,4 @@
+import type { AuditEvent } from "@hazroom/audit-log/event";
 import type { Recommendation, RecommendationStatus } from "@hazroom/domain/schemas/recommendation";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,14 +27,22 @@ export function StatusSteps({ recommendation }: { recommendation: Recommendation
   const reachedColor = isClosed ? "onSurfaceVariant" : "info";
   const areLabelsBelow = isCompact && !hasLargeText;
 
+  const findMove = (step: RecommendationStatus): AuditEvent | undefined =>
+    events?.find(
+      ({ payload }) =>
+        payload.record.status === step && payload.previousValues?.status !== undefined,
+    );
+  const isSkipped = (step: RecommendationStatus): boolean =>
+    step === "in_progress" &&
+    isClosed &&
+    findMove("closed")?.payload.previousValues?.status === "open";
+
   /** The date of a move comes from the history, and is left out until that has loaded. */
   function getCaption(step: RecommendationStatus, index: number): string | undefined {
     if (step === "open") return formatShortDate(createdAt);
     if (index > currentIndex) return t("recommendations.steps.notYet");
-    const move = events?.find(
-      ({ payload }) =>
-        payload.record.status === step && payload.previousValues?.status !== undefined,
-    );
+    if (isSkipped(step)) return t("recommendations.steps.skipped");
+    const move = findMove(step);
     if (!move) return undefined;
     const date = formatShortDate(move.payload.occurredAt ?? move.at);
     return status === "in_progress" ? t("recommendations.steps.since", { date }) : date;
@@ -63,6 +72,7 @@ export function StatusSteps({ recommendation }: { recommendation: Recommendation
 
   function renderStep(step: RecommendationStatus, index: number): ReactNode {
     const isReached = index <= currentIndex;
+    const isVisited = isReached && !isSkipped(step);
     const reachedIcon = index < currentIndex || isClosed ? "TickCircle" : "RecordCircle";
     return (
       <Fragment key={step}>
@@ -73,10 +83,10 @@ export function StatusSteps({ recommendation }: { recommendation: Recommendation
         )}
         <Row gap={10}>
           <Icon
-            name={isReached ? reachedIcon : "Record"}
+            name={isVisited ? reachedIcon : "Record"}
             size={30}
-            color={isReached ? reachedColor : "outline"}
-            isBold={isReached}
+            color={isVisited ? reachedColor : "outline"}
+            isBold={isVisited}
           />
           {!areLabelsBelow && renderLabel(step, index)}
         </Row>
