@@ -22,6 +22,7 @@ type ScreenHeaderProps = {
 /** The header does not scroll, so unbounded text would leave no room for the content. */
 const MAX_FONT_SCALE = 1.3;
 const MIN_WIDTH_FOR_LARGE_TITLE = 350;
+const MAX_HEADLINE_LENGTH = 40;
 
 export function ScreenHeader({
   title,
@@ -35,6 +36,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const { isCompact, width } = useLayout();
   const compactVariant = width < MIN_WIDTH_FOR_LARGE_TITLE ? "titleMedium" : "titleLarge";
+  const wideVariant = title.length > MAX_HEADLINE_LENGTH ? "titleLarge" : "headline";
   const backOverrideRef = use(BackOverrideContext);
 
   return (
@@ -50,9 +52,9 @@ export function ScreenHeader({
       <Column gap={0} flex={1}>
         <Row gap={12}>
           <Text
-            variant={isCompact && !isProminent ? compactVariant : "headline"}
+            variant={isCompact && !isProminent ? compactVariant : wideVariant}
             isHeading
-            numberOfLines={isCompact ? 2 : 1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}

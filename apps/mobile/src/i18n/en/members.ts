@@ -23,7 +23,7 @@ export const members = {
   accountDeleted: "Account deleted",
   company: "Company",
   discipline: "Discipline",
-  disciplinePlaceholder: "Process, operations, instrumentation…",
+  disciplinePlaceholder: "Process, operations…",
   trailHint: "Every change is recorded in the workspace trail.",
   ownRightsHint: "Only an admin can change your role or make you an engineer.",
   lastAdminTitle: "{{workspace}} needs an admin",

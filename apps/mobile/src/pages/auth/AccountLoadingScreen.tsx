@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Column } from "../../components/Column";
 import { ErrorState } from "../../components/ErrorState";
 import { LoadingState } from "../../components/LoadingState";
 import { ScreenFrame } from "../../components/ScreenFrame";
@@ -16,10 +17,10 @@ export function AccountLoadingScreen(): ReactElement {
     <ScreenFrame>
       <ScrollArea isCentered maxWidth={420}>
         {error && !isFetching ? (
-          <>
+          <Column>
             <ErrorState error={error} onRetry={() => void refetch()} />
             <SignOutButton variant="text" />
-          </>
+          </Column>
         ) : (
           <LoadingState label={t("auth.loading")} />
         )}

@@ -5,6 +5,7 @@ import { AuthenticatedImage } from "../../components/AuthenticatedImage";
 import { Icon } from "../../components/Icon";
 import { createStyles } from "../../theme/createStyles";
 import { RADIUS } from "../../theme/metrics";
+import { useLayout } from "../../theme/useLayout";
 import { getPhotoSource } from "./photoLists";
 import { describePhoto } from "./photoText";
 
@@ -16,6 +17,9 @@ type PhotoThumbnailProps = {
   children?: ReactNode;
 };
 
+/** In a narrower window a tile cannot hold the explanation of a missing image above its badge. */
+const MIN_WIDTH_FOR_EXPLANATION = 380;
+
 export function PhotoThumbnail({
   photo,
   workspaceId,
@@ -23,14 +27,15 @@ export function PhotoThumbnail({
   children,
 }: PhotoThumbnailProps): ReactNode {
   const styles = useStyles();
+  const hasExplanation = useLayout().width >= MIN_WIDTH_FOR_EXPLANATION && !isSmall;
   return (
     <View style={styles.frame}>
       {photo.redactReason === null ? (
         <AuthenticatedImage
           source={getPhotoSource(photo, workspaceId, "thumbnail")}
           accessibilityLabel={describePhoto(photo)}
-          isSmall={isSmall}
-          style={[StyleSheet.absoluteFill, !isSmall && styles.image]}
+          isSmall={!hasExplanation}
+          style={[StyleSheet.absoluteFill, hasExplanation && styles.image]}
         />
       ) : (
         <Icon name="EyeSlash" size={22} color="outline" />

@@ -82,7 +82,7 @@ export function SuggestionsEmptyState({
               <Hint message={t("suggestions.empty.keysByAdmin")} />
             )}
           </SourceCard>
-          <Card variant="outlined" padding={0} style={styles.drawings}>
+          <Card variant="outlined" style={styles.drawings}>
             <ListItem
               variant="plain"
               leading={<IconContainer icon="DocumentText" />}
@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   sources: { width: "100%", maxWidth: 960 },
   source: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  drawings: { width: "100%", paddingHorizontal: 15, paddingVertical: 4 },
+  drawings: { width: "100%" },
 });
