@@ -1,8 +1,9 @@
-import { openTab } from "../support/app";
+import { openTab, signIn } from "../support/app";
 import { expect, test } from "../support/fixtures";
 import {
   createQuestionMutation,
   createRecommendationMutation,
+  createSessionMutations,
   getListRow,
   openStudyTab,
 } from "../workshop/workshopActions";
@@ -51,5 +52,40 @@ test("each list of a study is searched offline by text, number, node and tag", a
       await page.getByRole("searchbox").fill(query);
       await expect(rows, `${tab}: ${query}`).toHaveText([expectedText]);
     }
+  }
+});
+
+test("registers, exports, API keys and workspaces are searched offline", async ({
+  page,
+  context,
+  api,
+  workshop: { chair, workspace, study },
+}) => {
+  const guests = [{ guestName: "Ruth Adeyemi" }, { guestName: "Ola Nordmann" }];
+  await api.sendMutations(chair, study.id, createSessionMutations(guests, "2027-01-04").mutations);
+  for (const [format, name] of [
+    ["xlsx", "Worksheet panel"],
+    ["bundle", "Drawing Reader"],
+  ]) {
+    await chair.request("POST", `/studies/${study.id}/exports`, { format });
+    await chair.request("POST", `/workspaces/${workspace.id}/api-keys`, { name });
+  }
+  await signIn(page, chair);
+  for (const name of ["Eastfleet Chemicals", "Harrow Quay"])
+    await api.createWorkspace(chair, { name });
+
+  for (const [path, rowText, query] of [
+    [`studies/${study.id}/sessions`, /^(Ruth Adeyemi|Ola Nordmann)$/, "ruth"],
+    [`studies/${study.id}/reports`, /^Amara Okonkwo ·/, "excel"],
+    ["api-keys", /^Created by/, "reader"],
+    ["workspaces", /^(Eastfleet|Harrow)/, "quay"],
+  ] as const) {
+    await page.goto(`/app/${path}`);
+    const rows = page.getByText(rowText).filter({ visible: true });
+    await expect(rows, path).toHaveCount(2);
+    await context.setOffline(true);
+    await page.getByRole("searchbox").last().fill(query);
+    await expect(rows, path).toHaveCount(1);
+    await context.setOffline(false);
   }
 });
