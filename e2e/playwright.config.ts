@@ -1,11 +1,12 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
+import type { TourOptions } from "./screens/tour";
 import { getChromiumLaunchOptions } from "./support/chromium";
 import { VIEWPORTS } from "./support/viewports";
 
 const REFERENCE_SPECS = "**/*.reference.spec.ts";
 
-export default defineConfig({
+export default defineConfig<TourOptions>({
   testMatch: "**/*.spec.ts",
   globalSetup: "./support/globalSetup.ts",
   // Playwright empties this directory at start, so concurrent runs each need their own.
@@ -34,6 +35,11 @@ export default defineConfig({
       testIgnore: REFERENCE_SPECS,
       grep: /Acceptance check|@phone/,
       use: { viewport: VIEWPORTS.phone, hasTouch: true },
+    },
+    {
+      name: "large-text",
+      testMatch: "screens/*.spec.ts",
+      use: { viewport: VIEWPORTS.smallPhone, colorScheme: "dark", fontScale: 2 },
     },
     { name: "reference", testMatch: REFERENCE_SPECS, use: { viewport: VIEWPORTS.tablet } },
   ],
