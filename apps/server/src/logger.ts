@@ -4,6 +4,9 @@ import pg from "pg";
 import { pino, type DestinationStream, type Logger } from "pino";
 import type { Settings } from "./settings";
 
+/** Combines many lines into one system call, within 100 ms. The buffer is flushed on exit. */
+const BUFFERED_OUTPUT = { sync: false, minLength: 4_096, periodicFlush: 100 };
+
 /** Logs one line per request, without its query, which can hold a sign-in code or a signature. */
 export class RequestLogController extends LogController {
   constructor() {
@@ -52,6 +55,5 @@ export function createLogger(level: Settings["logLevel"], destination?: Destinat
     timestamp: pino.stdTimeFunctions.isoTime,
     serializers: { err: serializeError, error: serializeError },
   };
-  // Asynchronous output combines the lines of concurrent requests, and is flushed on exit.
-  return pino(options, destination ?? pino.destination({ sync: false }));
+  return pino(options, destination ?? pino.destination(BUFFERED_OUTPUT));
 }

@@ -45,9 +45,9 @@ export async function terminateConnections(
 }
 
 /** Waits until a write is blocked by the lock of a log. */
-export async function waitForLockWaiter(database: Database): Promise<void> {
+export async function waitForLockWaiter(database: Database, waiterCount = 1): Promise<void> {
   const waiters = sql`
     SELECT FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%audit_logs%'`;
-  await waitUntil(async () => (await waiters.execute(database)).rows.length);
+  await waitUntil(async () => (await waiters.execute(database)).rows.length >= waiterCount);
 }

@@ -6,7 +6,7 @@ import { sql, type RawBuilder } from "kysely";
  */
 export function createArrayParameter(
   values: readonly unknown[],
-  itemType: "uuid" | "text" | "bytea",
+  itemType: "uuid" | "text",
 ): RawBuilder<unknown> {
   return sql`(SELECT ${values}::${sql.raw(itemType)}[])`;
 }

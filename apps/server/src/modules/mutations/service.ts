@@ -1,6 +1,6 @@
 import { createIdConflictError, DomainError, type ErrorBody } from "@hazroom/domain/errors";
 import { applyMutation } from "@hazroom/domain/mutations/applyMutation";
-import { listPreloads } from "@hazroom/domain/mutations/preload";
+import { listPreloads, type Preloads } from "@hazroom/domain/mutations/preload";
 import type { Member, MutationChange } from "@hazroom/domain/mutations/studyLookup";
 import type { AuditAction } from "@hazroom/domain/recordChange";
 import {
@@ -13,7 +13,7 @@ import type { ServerContext } from "../../context";
 import { parseInput } from "../../http/validation";
 import type { MemberActor } from "../access/actor";
 import { enqueueAssignmentMails } from "../recommendations/jobs";
-import { findIdUses } from "../write-path/logRepository";
+import type { IdUses } from "../write-path/idUseRepository";
 import { writeStudy, type StudyWrite } from "../write-path/writeStudy";
 import { loadStudyLookup } from "./repository";
 
@@ -68,12 +68,10 @@ async function applyInOrder(
   write: StudyWrite,
   member: MemberActor,
   items: readonly (Mutation | Rejection)[],
+  preloads: Preloads,
+  { events, recordIds }: IdUses,
 ): Promise<Outcome[]> {
   const { transaction, study } = write;
-  const mutations = items.filter((item) => "type" in item);
-  const preloads = listPreloads(mutations);
-  const ids = new Set([...mutations.map(({ id }) => id), ...preloads.newRecordIds]);
-  const { events, recordIds } = await findIdUses(transaction, [...ids]);
   const lookup = await loadStudyLookup(transaction, member, study, preloads, recordIds);
 
   const actor = convertToMember(member);
@@ -118,8 +116,11 @@ export function applyMutations(
   items: readonly unknown[],
 ): Promise<{ results: MutationResult[]; sequence: number }> {
   const parsedItems = items.map(parseMutation);
-  return writeStudy(context, { studyId, actor: member }, async (write) => {
-    const outcomes = await applyInOrder(write, member, parsedItems);
+  const mutations = parsedItems.filter((item) => "type" in item);
+  const preloads = listPreloads(mutations);
+  const ids = [...new Set([...mutations.map(({ id }) => id), ...preloads.newRecordIds])];
+  return writeStudy(context, { studyId, actor: member, ids }, async (write, idUses) => {
+    const outcomes = await applyInOrder(write, member, parsedItems, preloads, idUses);
     const results = outcomes.map((outcome, index) => ({ id: getSentId(items[index]), ...outcome }));
     return { results, sequence: write.sequence };
   });

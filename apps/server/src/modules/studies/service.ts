@@ -9,7 +9,7 @@ import type { MemberActor } from "../access/actor";
 import { assertStudyPermission } from "../access/studyPermissions";
 import { loadEntitlement } from "../entitlements/service";
 import { findRecord } from "../records/repository";
-import { findIdUses } from "../write-path/logRepository";
+import { findIdUses } from "../write-path/idUseRepository";
 import { runWrite } from "../write-path/runWrite";
 import { createStudyLog, writeStudy } from "../write-path/writeStudy";
 import { openWorkspaceLog } from "../write-path/writeWorkspace";

@@ -17,7 +17,7 @@ import type { Actor } from "../access/actor";
 import { RECORD_TABLES } from "../records/recordTables";
 import { storeBatch, type Batch, type EncodedEventRow } from "./batchRepository";
 import { getFrontier, signHead, verifyHead } from "./headSignature";
-import { findIdUses, type EventSummary } from "./logRepository";
+import { findIdUses, type EventSummary } from "./idUseRepository";
 
 export type AppendOptions = {
   /** The id of the request, by which its replay is recognised. */

@@ -9,15 +9,16 @@ import {
 import { DomainError } from "@hazroom/domain/errors";
 import type { Study } from "@hazroom/domain/schemas/study";
 import { sql } from "kysely";
-import { createArrayParameter } from "../../database/arrayParameter";
 import type { Database, Transaction } from "../../database/connection";
 import type { AuditEventRow, LogHead } from "../../database/tables";
 import { nodeCrypto } from "../../infrastructure/auditCrypto";
-
-export type EventSummary = Pick<
-  AuditEventRow,
-  "id" | "logId" | "sequence" | "action" | "actorId" | "targetId"
->;
+import {
+  findIdUses,
+  groupIdUses,
+  selectIdUses,
+  type IdUseRow,
+  type IdUses,
+} from "./idUseRepository";
 
 export function createMissingHeadError(logId: string): DomainError {
   return new DomainError("audit_log_corrupt", `log ${logId} has no head`);
@@ -67,17 +68,26 @@ export function lockWorkspaceHead(
 }
 
 /**
- * Locks a study's log and returns the study as the previous writer left it. The study's row is
- * locked too, because a statement that has waited for a lock rereads only the rows that it locks.
+ * Locks a study's log, and returns the study and the uses of `ids` as the previous writer left
+ * them. A statement that has waited for a lock rereads only the rows that it locks. So the study's
+ * row is locked too, and `ids` are looked up again if the log has grown since the statement began.
  */
 export async function lockStudyHead(
   transaction: Transaction,
   studyId: string,
   membershipId: string | null,
-): Promise<{ head: LogHead; study: Study; isMembershipActive: boolean }> {
-  const { rows } = await sql<Study & LogHead & { isMembershipActive: boolean }>`
+  ids: readonly string[],
+): Promise<{ head: LogHead; study: Study; isMembershipActive: boolean; idUses: IdUses }> {
+  type Lookups = {
+    isMembershipActive: boolean;
+    snapshotTreeSize: number;
+    idUseRows: IdUseRow[] | null;
+  };
+  const { rows } = await sql<Study & LogHead & Lookups>`
     SELECT studies.*, "treeSize", "subtreeHashes", checkpoint, "lastEventAt", "lastNumbers",
-      EXISTS (SELECT FROM memberships WHERE id = ${membershipId} AND active) AS "isMembershipActive"
+      EXISTS (SELECT FROM memberships WHERE id = ${membershipId} AND active) AS "isMembershipActive",
+      (SELECT "treeSize" FROM audit_logs WHERE id = ${studyId}) AS "snapshotTreeSize",
+      (SELECT json_agg(id_use) FROM (${selectIdUses(ids)}) AS id_use) AS "idUseRows"
     FROM audit_logs JOIN studies USING (id)
     WHERE id = ${studyId}
     FOR NO KEY UPDATE
@@ -85,33 +95,14 @@ export async function lockStudyHead(
   if (!rows[0]) throw createMissingHeadError(studyId);
 
   const { treeSize, subtreeHashes, checkpoint, lastEventAt, lastNumbers, ...columns } = rows[0];
-  const { isMembershipActive, ...study } = columns;
+  const { isMembershipActive, snapshotTreeSize, idUseRows, ...study } = columns;
   const owner = { id: studyId, studyId, workspaceId: study.workspaceId };
   const head = { treeSize, subtreeHashes, checkpoint, lastEventAt, lastNumbers, ...owner };
-  return { head, study, isMembershipActive };
-}
-
-/** Finds, in every log, the events that have one of `ids` and the `ids` that name a record. */
-export async function findIdUses(
-  transaction: Transaction,
-  ids: readonly string[],
-): Promise<{ events: EventSummary[]; recordIds: string[] }> {
-  type Row = { isRecordId: boolean } & (EventSummary | { id: string; logId: null });
-  const { rows } = await sql<Row>`
-    SELECT * FROM unnest(${createArrayParameter(ids, "uuid")}) AS candidate (id)
-    LEFT JOIN LATERAL (
-      SELECT "logId", sequence, action, "actorId", "targetId"
-      FROM audit_events WHERE id = candidate.id LIMIT 1
-    ) AS event ON true
-    LEFT JOIN LATERAL (
-      SELECT true FROM audit_events WHERE "targetId" = candidate.id ORDER BY sequence LIMIT 1
-    ) AS record ("isRecordId") ON true
-    WHERE "logId" IS NOT NULL OR "isRecordId"
-  `.execute(transaction);
-  return {
-    events: rows.filter((row) => row.logId !== null),
-    recordIds: rows.filter((row) => row.isRecordId).map((row) => row.id),
-  };
+  const idUses =
+    snapshotTreeSize === treeSize
+      ? groupIdUses(idUseRows ?? [])
+      : await findIdUses(transaction, ids);
+  return { head, study, isMembershipActive, idUses };
 }
 
 /** Returns null if the log has no such prefix or lacks an event that the proof needs. */

@@ -24,7 +24,7 @@ import { OPERATOR_ACTOR } from "../access/actor";
 import { verifyStoredLog } from "../audit/verifyStoredLog";
 import { RECORD_TABLES } from "../records/recordTables";
 import { signHead } from "./headSignature";
-import { getLogHead } from "./logRepository";
+import { getLogHead, lockStudyHead } from "./logRepository";
 import { writeStudy } from "./writeStudy";
 
 const server = useTestServer();
@@ -118,6 +118,22 @@ describe("appending", () => {
     );
 
     expect(await waitingRequest).toMatchObject([{ error: { code: "study_archived" } }]);
+  });
+
+  it("recognises a replay whose original commits while it waits for the lock", async () => {
+    const { admin, study } = await createStudyFixture(server);
+    const mutation = createParkMutation();
+    const { database } = server.context;
+
+    const requests = await database.transaction().execute(async (transaction) => {
+      await lockStudyHead(transaction, study.id, null, []);
+      const blockedRequests = [1, 2].map(() => sendMutations(admin, study.id, [mutation]));
+      await waitForLockWaiter(database, 2);
+      return blockedRequests;
+    });
+
+    const statuses = (await Promise.all(requests)).flat().map(({ status }) => status);
+    expect(statuses.sort()).toEqual(["applied", "duplicate"]);
   });
 
   it("serves other studies while more writes wait for one study than the pool has connections", async () => {

@@ -10,6 +10,7 @@ import type { Study } from "@hazroom/domain/schemas/study";
 import type { ServerContext } from "../../context";
 import type { LogHead } from "../../database/tables";
 import type { Actor, MemberActor } from "../access/actor";
+import type { IdUses } from "./idUseRepository";
 import { insertEmptyLogHead, lockStudyHead } from "./logRepository";
 import { LogWriter, type AppendOptions, type WriteScope } from "./LogWriter";
 import { runWrite } from "./runWrite";
@@ -60,20 +61,23 @@ class StudyWriter extends LogWriter<StudyRecordType> {
 
 export type StudyWrite = StudyWriter;
 
-/** Locks and verifies a study's log, and runs `write` in that transaction. */
+/**
+ * Locks and verifies a study's log, and runs `write` in that transaction. Passing `ids` here saves
+ * the round trip of a separate `findIdUses`.
+ */
 export function writeStudy<Result>(
   context: ServerContext,
-  { studyId, actor }: { studyId: string; actor: Actor | MemberActor },
-  write: (writer: StudyWrite) => Promise<Result> | Result,
+  { studyId, actor, ids = [] }: { studyId: string; actor: Actor | MemberActor; ids?: string[] },
+  write: (writer: StudyWrite, idUses: IdUses) => Promise<Result> | Result,
 ): Promise<Result> {
   async function lockAndWrite(scope: WriteScope): Promise<Result> {
     // Access was checked before the request's body arrived, which for an upload can be minutes ago.
     const membershipId = "membershipId" in actor ? actor.membershipId : null;
-    const locked = await lockStudyHead(scope.transaction, studyId, membershipId);
+    const locked = await lockStudyHead(scope.transaction, studyId, membershipId, ids);
     if (membershipId !== null && !locked.isMembershipActive) {
       throw createNotFoundError("study", studyId);
     }
-    return write(new StudyWriter(scope, locked.head, actor, locked.study, false));
+    return write(new StudyWriter(scope, locked.head, actor, locked.study, false), locked.idUses);
   }
   return runInStudyQueue(studyId, () => runWrite(context, lockAndWrite));
 }
