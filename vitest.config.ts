@@ -17,7 +17,15 @@ export default defineConfig({
           exclude: ["**/node_modules/**", REFERENCE_TESTS, BUNDLE_TESTS],
         },
       },
-      { extends: true, test: { name: "bundles", include: [BUNDLE_TESTS] } },
+      {
+        extends: true,
+        test: {
+          name: "bundles",
+          include: [BUNDLE_TESTS],
+          testTimeout: 20 * 60_000,
+          fileParallelism: false,
+        },
+      },
       { extends: true, test: { name: "reference", include: [REFERENCE_TESTS] } },
     ],
   },

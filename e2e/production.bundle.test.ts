@@ -6,7 +6,6 @@ import { buildTemporaryServer } from "@hazroom/server/test/serverProcess";
 import { expect, it, onTestFinished } from "vitest";
 import { PROJECT_DIRECTORY } from "./support/webBuild";
 
-const BUILD_TIMEOUT_MS = 20 * 60_000;
 /** The Hermes compiler has no build for Linux on Arm. */
 const BYTECODE_OPTIONS =
   process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
@@ -76,5 +75,4 @@ it.each(["ios", "android", "web"])(
     expectNoDevCode(build);
     expect(build.sources.filter((source) => source.includes("/typebox/"))).toEqual([]);
   },
-  BUILD_TIMEOUT_MS,
 );

@@ -1,9 +1,6 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
 import path from "node:path";
-import { text as readText } from "node:stream/consumers";
 import { runInThisContext } from "node:vm";
 import { close as closeSentry } from "@sentry/react-native";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
@@ -16,8 +13,9 @@ import { startCrashReporting } from "../../apps/mobile/src/infrastructure/crashR
 import { createDependencies } from "../../apps/mobile/src/infrastructure/createDependencies";
 import { createTestDependencies } from "../../apps/mobile/test/sync/testDependencies";
 import { SAMPLE_ACCOUNTS, TEST_PASSWORD } from "../../dev/server/src/testLogins";
-import { listScreens } from "../screens/screenList";
+import { startSentryServer } from "../support/sentryServer";
 import { VIEWPORTS } from "../support/viewports";
+import { listScreens } from "./screenList";
 
 // The preset has no native networking, so requests reach the real server through Node's.
 jest.mock("axios", () => jest.requireActual("axios/dist/node/axios.cjs"));
@@ -176,7 +174,10 @@ it.each(["cold", "warm"])("signs in with a magic link from a %s start", async (s
   await screen.findByText("Finish signing in");
   await pressButton("Sign in");
 
-  await screen.findByText("What’s your name?");
+  fireEvent.changeText(await screen.findByLabelText("Full name"), "Noor Haddad");
+  await pressButton("Continue");
+
+  await screen.findByText("Set up your workspace");
 });
 
 it("closes a sheet, then a detail, then the study on each hardware back", async () => {
@@ -207,18 +208,10 @@ it("reports a crash on a study screen to Sentry without any of the user's data",
     token,
     "data:image/jpeg",
   ];
-  const envelopes: string[] = [];
-  const sentryServer = createServer(async (request, response) => {
-    envelopes.push(await readText(request));
-    response.setHeader("Connection", "close").end("{}");
-  })
-    .listen(0, "127.0.0.1")
-    .unref();
-  await once(sentryServer, "listening");
+  const sentryServer = await startSentryServer();
+  const { dsn, envelopes } = sentryServer;
   globalThis.fetch = runInThisContext("fetch");
-  const reportError = startCrashReporting(
-    `http://key@127.0.0.1:${(sentryServer.address() as AddressInfo).port}/1`,
-  );
+  const reportError = startCrashReporting(dsn);
   await renderApp({ reportError });
   const formatDate = jest.spyOn(dateFormats, "formatDate").mockImplementation(() => {
     throw new RangeError(secrets.join("\n"), { cause: new Error(secrets.join()) });
