@@ -155,6 +155,13 @@ it("refuses a tiny workbook whose one cell spans a grid of 17 billion", async ()
   expect((await importFile(workbook)).body.error.code).toBe("payload_too_large");
 });
 
+it("refuses a workbook of very many values before it is parsed", async () => {
+  const { importFile } = await createImportFixture();
+  const workbook = await writeRawXlsx('<row r="1"><c r="A1"><v>1</v></c></row>'.repeat(600_000));
+
+  expect((await importFile(workbook)).body.error.message).toContain("MAX_FILE_VALUES");
+});
+
 it("stores all of a corrupted file's rows or none, and never fails with a 5xx", async () => {
   const { importFile, countStored } = await createImportFixture();
   const samples = [writeCsv(), JSON.stringify(SAMPLE_SUGGESTIONS)];

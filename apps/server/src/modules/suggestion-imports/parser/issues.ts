@@ -1,5 +1,6 @@
 import { DomainError } from "@hazroom/domain/errors";
 import type { ImportIssue, ImportIssueCode } from "@hazroom/domain/suggestions/importIssues";
+import { MAX_FILE_VALUES } from "./table";
 import { SUGGESTION_KINDS } from "@hazroom/domain/suggestions/kinds";
 
 const MAX_REPORTED_ISSUES = 200;
@@ -61,4 +62,8 @@ export function createImportError(issues: readonly ImportIssue[]): DomainError {
 export function createFileError(code: ImportIssueCode, cause: unknown = ""): DomainError {
   const value = cause instanceof Error ? cause.message : String(cause);
   return createImportError([createIssue(code, { value: value.replace(/\s+/g, " ") })]);
+}
+
+export function createValueCountError(): DomainError {
+  return new DomainError("payload_too_large", `file exceeds MAX_FILE_VALUES ${MAX_FILE_VALUES}`);
 }

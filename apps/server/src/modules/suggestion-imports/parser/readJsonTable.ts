@@ -1,12 +1,10 @@
-import { DomainError } from "@hazroom/domain/errors";
 import { MAX_SUGGESTIONS_PER_REQUEST } from "@hazroom/domain/limits";
 import { exceedsValueCount } from "../../../infrastructure/jsonValueCount";
-import { createFileError } from "./issues";
-import { identifyColumn, type Table } from "./table";
+import { createFileError, createValueCountError } from "./issues";
+import { identifyColumn, MAX_FILE_VALUES, type Table } from "./table";
 
 /** Bounds the table's width when every item has keys of its own. */
 const MAX_KEYS = 50;
-const MAX_VALUES = MAX_KEYS * MAX_SUGGESTIONS_PER_REQUEST;
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === "object" && value !== null && !Array.isArray(value);
@@ -33,9 +31,7 @@ export function readJsonTable(text: string): Table {
 }
 
 function parseItems(text: string): Record<string, unknown>[] {
-  if (exceedsValueCount(text, MAX_VALUES)) {
-    throw new DomainError("payload_too_large", `file exceeds MAX_VALUES ${MAX_VALUES}`);
-  }
+  if (exceedsValueCount(text, MAX_FILE_VALUES)) throw createValueCountError();
   let document: unknown;
   try {
     document = JSON.parse(text);

@@ -3,11 +3,12 @@ import { DomainError } from "@hazroom/domain/errors";
 import { MAX_IMPORT_UNZIPPED_BYTES } from "@hazroom/domain/limits";
 import readWorkbook, { type Sheet } from "read-excel-file/universal";
 import yauzl from "yauzl";
-import { createFileError } from "./issues";
+import { createFileError, createValueCountError } from "./issues";
 import {
   countKnownColumns,
   findHighestScoring,
   isBlankCell,
+  MAX_FILE_VALUES,
   MAX_HEADER_SEARCH_ROWS,
   REQUIRED_COLUMNS,
   type Table,
@@ -81,13 +82,15 @@ async function verifyArchive(bytes: Buffer): Promise<void> {
 async function scanEntry(
   chunks: AsyncIterable<Buffer>,
 ): Promise<{ checksum: number; cellCount: number }> {
-  let [checksum, rowCount, columnCount] = [0, 0, 0];
+  let [checksum, rowCount, columnCount, valueCount] = [0, 0, 0, 0];
   for await (const chunk of chunks) {
     checksum = crc32(chunk, checksum);
     for (const [, letters = "", digits] of chunk.toString("latin1").matchAll(FILLED_CELL_ADDRESS)) {
       rowCount = Math.max(rowCount, Number(digits));
       columnCount = Math.max(columnCount, 26 ** (letters.length - 1));
+      valueCount += 1;
     }
+    if (valueCount > MAX_FILE_VALUES) throw createValueCountError();
   }
   return { checksum, cellCount: rowCount * columnCount };
 }

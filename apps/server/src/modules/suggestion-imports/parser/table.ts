@@ -13,6 +13,8 @@ const COLUMNS = [
 ];
 export type Column = (typeof COLUMNS)[number];
 
+/** 50 columns of 10,000 rows. JSON and XLSX are parsed whole, so their values are counted first. */
+export const MAX_FILE_VALUES = 500_000;
 /** How many leading rows may hold a title or other notes. */
 export const MAX_HEADER_SEARCH_ROWS = 100;
 const MAX_HEADER_LENGTH = 100;
