@@ -39,13 +39,22 @@ async function verifyOnDevice(verification: StudyVerification): Promise<Verifica
   const verifier = new LogVerifier(log.id, nobleCrypto);
 
   // Pages are fixed ranges, because the sequences that events state are not trusted yet.
-  for (let afterSequence = 0; afterSequence < cachedStudy.sequence; afterSequence += PAGE_SIZE) {
-    const lastSequence = Math.min(afterSequence + PAGE_SIZE, cachedStudy.sequence);
-    const query = { afterSequence, beforeSequence: lastSequence + 1, limit: PAGE_SIZE };
-    const { events } = await fetchEvents(apiClient, log, query, signal);
-    await visitInSlices(events, (event) => verifier.addEvent(canonicalizeEvent(event)));
-    onProgress(lastSequence);
-    if (events.length === 0) break;
+  const getLastSequence = (afterSequence: number): number =>
+    Math.min(afterSequence + PAGE_SIZE, cachedStudy.sequence);
+  async function fetchPage(afterSequence: number): Promise<unknown[]> {
+    if (afterSequence >= cachedStudy.sequence) return [];
+    const beforeSequence = getLastSequence(afterSequence) + 1;
+    const query = { afterSequence, beforeSequence, limit: PAGE_SIZE };
+    return (await fetchEvents(apiClient, log, query, signal)).events;
+  }
+
+  let events = await fetchPage(0);
+  for (let afterSequence = 0; events.length > 0; afterSequence += PAGE_SIZE) {
+    [events] = await Promise.all([
+      fetchPage(afterSequence + PAGE_SIZE),
+      visitInSlices(events, (event) => verifier.addEvent(canonicalizeEvent(event))),
+    ]);
+    onProgress(getLastSequence(afterSequence));
   }
 
   const checkpoint = openWithPinnedKeys(cachedStudy.checkpoint, log, pinnedKeys);
