@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
 type LayerProps = ViewProps & {
@@ -18,11 +18,13 @@ export function Layer({
   style,
   ...viewProps
 }: LayerProps): ReactNode {
+  // `inert` restyles every descendant, so a dialog is drawn first. Its scrim already takes taps.
+  const inert = useDeferredValue(isInert) && isInert;
   return (
     <View
       {...viewProps}
       aria-hidden={isInert}
-      {...(Platform.OS === "web" ? { inert: isInert } : { collapsable: false })}
+      {...(Platform.OS === "web" ? { inert } : { collapsable: false })}
       style={[styles.layer, style, isHidden && styles.hidden]}
     />
   );

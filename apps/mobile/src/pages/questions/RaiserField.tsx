@@ -19,6 +19,7 @@ export function RaiserField({ raisers }: { raisers: readonly RaiserOption[] }): 
   const { values, errors, submitCount, setFieldValue } = useFormikContext<RaiserValues>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { raiserKey } = values;
+  const error = submitCount > 0 ? errors.raiserKey : undefined;
   const selectRaiser = (key: string | null): void => void setFieldValue("raiserKey", key);
 
   function createOption({ key, raisedByName, company, group }: RaiserOption): Option<string> {
@@ -48,10 +49,7 @@ export function RaiserField({ raisers }: { raisers: readonly RaiserOption[] }): 
 
   return (
     <>
-      <Field
-        label={t("questions.raiser.label")}
-        error={submitCount > 0 ? errors.raiserKey : undefined}
-      >
+      <Field label={t("questions.raiser.label")} error={error}>
         <Row role="radiogroup" aria-label={t("questions.raiser.label")} isWrapping>
           {chipRaisers.map(createOption).map(renderChip)}
           {chipRaisers.length < raisers.length && (
