@@ -61,11 +61,13 @@ export function ZoomableContent({
       <View style={styles.buttons}>
         <IconButton
           icon="SearchZoomOut"
+          variant="secondary"
           label={t("photos.zoomOut")}
           onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
           icon="SearchZoomIn"
+          variant="secondary"
           label={t("photos.zoomIn")}
           onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
         />
