@@ -15,6 +15,7 @@ import { StudyCameraButton } from "./StudyCameraButton";
 const mockStudyQuery = {
   data: { study: { workspaceId: "workspace", status: "active", nodes: [] }, photos: [] },
 };
+jest.mock("react-native-webview", () => ({}));
 jest.mock("../../hooks/useStudy", () => ({ useStudy: () => mockStudyQuery }));
 jest.mock("axios", () => ({
   create: () => ({ request: () => Promise.reject(new Error("Network request failed")) }),
