@@ -50,7 +50,7 @@ it("builds a server without test logins or other development code", async () => 
 });
 
 it.each(["ios", "android", "web"])(
-  "exports the %s bundle without development code or the server's schemas",
+  "exports the %s bundle without development code, the server's schemas or another platform's adapters",
   (platform) => {
     const outputDirectory = path.join(PROJECT_DIRECTORY, "e2e/dist", `${platform}-bundle`);
     execFileSync(
@@ -74,5 +74,10 @@ it.each(["ios", "android", "web"])(
     const build = readBuild(outputDirectory);
     expectNoDevCode(build);
     expect(build.sources.filter((source) => source.includes("/typebox/"))).toEqual([]);
+    const otherPlatformSource =
+      platform === "web"
+        ? /\/infrastructure\/native\/|\/react-native-keyboard-controller\//
+        : /\/infrastructure\/web\//;
+    expect(build.sources.filter((source) => otherPlatformSource.test(source))).toEqual([]);
   },
 );
