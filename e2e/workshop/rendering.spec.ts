@@ -1,5 +1,7 @@
 import { expectImageWidth, getTile, openPhotos, takePhoto } from "../photos/photoActions";
+import { signIn } from "../support/app";
 import { expect, test } from "../support/fixtures";
+import { VIEWPORTS } from "../support/viewports";
 import {
   createQuestionMutation,
   createSessionMutations,
@@ -61,6 +63,32 @@ test("a new photo leaves the other tiles' images loaded", async ({
 
   await expect(getTile(page, "Pump")).toContainText("Uploaded");
   await expect(image).toHaveAttribute("src", imageUrl);
+});
+
+test("study cards shrink to their content when the grid narrows to one column", async ({
+  page,
+  api,
+  workshop: { chair, workspace },
+}) => {
+  for (const title of ["Unit 1", "Unit 2", "Unit 3"])
+    await api.createStudy(chair, workspace, { title });
+  await signIn(page, chair);
+  const cards = getButton(page, /^Unit \d/);
+  await expect(cards).toHaveCount(3);
+  const { height: wideCardHeight } = await cards.first().boundingBox();
+
+  await page.setViewportSize(VIEWPORTS.phone);
+
+  await expect(async () => {
+    const tops = await cards.evaluateAll((elements) =>
+      elements
+        .map((element) => element.getBoundingClientRect().top)
+        .sort((first, second) => first - second),
+    );
+    expect(tops[1] - tops[0]).toBeGreaterThan(0);
+    expect(tops[1] - tops[0]).toBeLessThan(wideCardHeight);
+    expect(tops[2] - tops[1]).toBe(tops[1] - tops[0]);
+  }).toPass();
 });
 
 test("a photo opens without zoom while the zoom script cannot be downloaded", async ({

@@ -28,7 +28,7 @@ type RecordListProps<Item> = {
   empty?: ReactNode;
   /** Pinned below the list. */
   action?: ReactNode;
-  /** For a list without `sections`. */
+  /** Makes a grid of a list without `sections`. */
   columnCount?: number;
   gap?: number;
   /** Set inside a card or dialog, which already keeps clear of the tab bar. */
@@ -58,6 +58,11 @@ type ListRow<Item> = Item | SectionRow;
 const CONTENT_POSITION = { disabled: true };
 /** FlashList's default on iOS and Android. In a browser it would render twice as far ahead. */
 const DRAW_DISTANCE = 250;
+/**
+ * FlashList's columns for each of a grid's. At `numColumns={1}` it would change to its list layout,
+ * and keep the row heights from before a rotation.
+ */
+const CELL_SPAN = 2;
 
 export function RecordList<Item>({
   label,
@@ -70,7 +75,7 @@ export function RecordList<Item>({
   footer,
   empty,
   action,
-  columnCount = 1,
+  columnCount,
   gap = 8,
   isNested,
   revealKey,
@@ -105,7 +110,7 @@ export function RecordList<Item>({
         {row.content}
       </View>
     ) : (
-      <View style={getCellStyle(index % columnCount, columnCount, gap)}>{renderItem(row)}</View>
+      <View style={getCellStyle(index, columnCount, gap)}>{renderItem(row)}</View>
     );
 
   async function refreshList(): Promise<void> {
@@ -127,7 +132,8 @@ export function RecordList<Item>({
         onLoad={() => setIsLoaded(true)}
         data={rows}
         renderItem={renderRow}
-        numColumns={columnCount}
+        numColumns={columnCount && columnCount * CELL_SPAN}
+        overrideItemLayout={setCellSpan}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         drawDistance={DRAW_DISTANCE}
@@ -176,9 +182,14 @@ function getRowType(row: unknown): string {
   return row instanceof SectionRow ? row.type : "item";
 }
 
+function setCellSpan(layout: { span?: number }): void {
+  layout.span = CELL_SPAN;
+}
+
 /** FlashList's columns are equally wide, so each cell holds an equal share of the gaps. */
-function getCellStyle(columnIndex: number, columnCount: number, gap: number): ViewStyle {
-  if (columnCount === 1) return { paddingBottom: gap };
+function getCellStyle(index: number, columnCount: number | undefined, gap: number): ViewStyle {
+  if (columnCount === undefined) return { paddingBottom: gap };
+  const columnIndex = index % columnCount;
   return {
     flexGrow: 1,
     paddingBottom: gap,
