@@ -2,6 +2,7 @@ import type { Account } from "@hazroom/domain/schemas/account";
 import type { Membership } from "@hazroom/domain/schemas/workspace";
 import type { OutboxItem } from "../domain/OutboxItem";
 import type { CachedStudy, StudyView } from "../domain/StudyView";
+import { observeStore } from "../redux/store";
 import { ACCOUNT_QUERY_KEY, getMembersQueryOptions } from "../services/accountQueries";
 import { applyOutbox, type MutationAuthor } from "./applyOutbox";
 import { getCachedStudy } from "./cache/studyQueries";
@@ -87,7 +88,7 @@ export function createStudyViewCache(context: SyncContext): StudyViewCache {
     },
 
     subscribe(listener) {
-      const unsubscribeStore = store.subscribe(listener);
+      const unsubscribeStore = observeStore(store, ({ outbox }) => outbox.items, listener);
       const unsubscribeCache = queryClient.getQueryCache().subscribe((event) => {
         const actionType = event.type === "updated" ? event.action.type : null;
         if (actionType === "success" || actionType === "setState") listener();
