@@ -22,12 +22,13 @@ export type VerdictProps = {
 };
 
 export function Verdict({ state, title, message, progress }: VerdictProps): ReactNode {
-  const { isExpanded } = useLayout();
+  const { isExpanded, isNarrow } = useLayout();
+  const isStacked = isExpanded || isNarrow;
   const { icon, color, progress: defaultProgress } = APPEARANCE_BY_STATE[state];
-  const align = isExpanded ? "center" : undefined;
+  const align = isStacked ? "center" : undefined;
 
   return (
-    <View style={[styles.verdict, !isExpanded && styles.inline]}>
+    <View style={[styles.verdict, !isStacked && styles.inline]}>
       <ProgressRing
         progress={progress ?? defaultProgress}
         size={isExpanded ? 132 : 76}
@@ -36,7 +37,7 @@ export function Verdict({ state, title, message, progress }: VerdictProps): Reac
       >
         <Icon name={icon} size={isExpanded ? 40 : 26} color={color} isBold />
       </ProgressRing>
-      <Column role="status" gap={isExpanded ? 6 : 2} flex={isExpanded ? undefined : 1}>
+      <Column role="status" gap={isExpanded ? 6 : 2} flex={isStacked ? undefined : 1}>
         <Text
           variant={isExpanded ? "headline" : "titleLarge"}
           color={state === "failed" ? "error" : undefined}
