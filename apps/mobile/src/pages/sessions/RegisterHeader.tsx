@@ -43,7 +43,7 @@ export function RegisterHeader({
         <Text variant="label">{formatSessionTimes(session, date, today)}</Text>
       </TextColumn>
       {isEditable && (
-        <>
+        <Row>
           <AddGuestButton
             label={t("sessions.attendee.addGuest")}
             icon="UserAdd"
@@ -62,7 +62,7 @@ export function RegisterHeader({
               },
             ]}
           />
-        </>
+        </Row>
       )}
     </Row>
   );
