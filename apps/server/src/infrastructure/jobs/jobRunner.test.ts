@@ -73,6 +73,24 @@ it("retries a job within 30 seconds for its `shortDelayAttempts`, and no longer"
   expect((await dueSoon.execute(database)).rows).toEqual([{ attempts: 9 }]);
 });
 
+it("runs jobs after losing its connection while it registers its tasks", async () => {
+  const { database } = server.context;
+  const { job, runs } = createRecordingJob("registered");
+  const terminateWaiter = sql`
+    SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+      AND query LIKE 'insert into %_private_tasks%'`;
+  await database.transaction().execute(async (transaction) => {
+    await sql`LOCK TABLE graphile_worker._private_tasks IN SHARE MODE`.execute(transaction);
+    startRunner(job);
+    await waitUntil(async () => (await terminateWaiter.execute(database)).rows.length > 0);
+  });
+
+  await enqueueJob(database, job, { label: "after" });
+
+  expect(await waitUntil(() => runs[0])).toEqual({ label: "after", attemptCount: 1 });
+});
+
 it("survives a database outage during which a job ends, and runs later jobs", async () => {
   const { context } = server;
   let hasOutageStarted = false;

@@ -56,6 +56,12 @@ async function superviseRunner(
   events.on("pool:create", ({ workerPool }) => (runnerId = workerPool.id));
   events.on("worker:fatalError", () => (isHealthy = false));
   events.on("stop", () => (isHealthy = false));
+  // A runner's first fetch also registers its tasks, and the library caches a failure of that for
+  // good. Such a runner would stay alive and never fetch a job.
+  let hasFetched = false;
+  events.on("job:start", () => (hasFetched = true));
+  events.on("worker:getJob:empty", () => (hasFetched = true));
+  events.on("worker:getJob:error", () => (isHealthy &&= hasFetched));
 
   const runner = await run({
     pgPool: pool,
