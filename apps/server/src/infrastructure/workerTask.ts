@@ -57,6 +57,7 @@ type WorkerTask = {
 /** Follows standard input, output and error, and the IPC channel. */
 export const WORKER_FILE = { fd: 4 };
 
+const MAX_ERROR_OUTPUT_LENGTH = 8_000;
 /** Never above the server's own priority, since raising one needs a privilege. */
 const LOW_PRIORITY = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
 
@@ -73,7 +74,9 @@ function forkWorker<Result>(task: WorkerTask, profile: WorkerProfile): Promise<R
       killSignal: "SIGKILL",
     });
     let errorOutput = "";
-    child.stderr?.on("data", (chunk: Buffer) => (errorOutput = chunk.toString()));
+    child.stderr?.on("data", (chunk: Buffer) => {
+      errorOutput = (errorOutput + chunk.toString()).slice(-MAX_ERROR_OUTPUT_LENGTH);
+    });
     child.on("error", reject);
     if (profile.isLowPriority && child.pid) setPriority(child.pid, LOW_PRIORITY);
     child.send(input);
