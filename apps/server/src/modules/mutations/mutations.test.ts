@@ -147,7 +147,7 @@ describe("a batch", () => {
     await expectLogToVerify(study.id);
   });
 
-  it("takes at most seven statements for one mutation", async () => {
+  it("takes at most six statements for one mutation", async () => {
     const { admin, study } = await createStudyFixture(server);
 
     const statementCount = await countStatements(() =>
@@ -155,7 +155,7 @@ describe("a batch", () => {
     );
 
     expect(statementCount).toBeGreaterThan(0);
-    expect(statementCount).toBeLessThanOrEqual(7);
+    expect(statementCount).toBeLessThanOrEqual(6);
   });
 
   it("is refused whole with 501 mutations", async () => {
