@@ -15,7 +15,7 @@ export async function registerOpenApi(server: ApiServer, publicUrl: string): Pro
   await server.register(swagger, {
     openapi: {
       openapi: "3.1.0",
-      info: { title: "Hazroom API", version: "1.0.0" },
+      info: { title: "Hazroom API", version: "1.1.0" },
       servers: [{ url: publicUrl }],
       components: {
         securitySchemes: {
