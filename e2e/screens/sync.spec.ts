@@ -1,7 +1,7 @@
 import { fillField } from "../accounts/controls";
 import { takePhoto } from "../photos/photoActions";
 import { signIn } from "../support/app";
-import { chooseOption } from "../workshop/workshopActions";
+import { chooseOption, getButton } from "../workshop/workshopActions";
 import { LONG_NAMES } from "./longNames";
 import { addLongNameRecords } from "./longNameStudy";
 import { test } from "./tour";
@@ -28,6 +28,8 @@ test("the screens of unsynced and refused work", async ({
   await takePhoto(page, LONG_NAMES.caption);
   await tour.checkState("offline-photos", "3 waiting");
   await tour.checkScreen("sync-waiting", "sync", "Waiting, oldest first");
+  await getButton(page.getByRole("group", { name: "Photo" }), "More").click();
+  await tour.checkDialog("sync-discard-photo", "Discard");
 
   await api.sendMutations(engineer, study.id, [
     {

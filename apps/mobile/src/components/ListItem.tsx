@@ -11,6 +11,7 @@ import { Text } from "./Text";
 type ListItemProps = {
   title?: string;
   subtitle?: string | null;
+  /** A decoration, which a narrow layout omits. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Further rows under the title. */

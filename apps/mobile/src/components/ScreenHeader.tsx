@@ -2,7 +2,6 @@ import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useLayout } from "../theme/useLayout";
 import { Column } from "./Column";
-import { Decoration } from "./Decoration";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { BackOverrideContext } from "./screenContexts";
@@ -48,7 +47,7 @@ export function ScreenHeader({
           onPress={() => (backOverrideRef?.current ?? onBack)()}
         />
       )}
-      <Decoration>{leading}</Decoration>
+      {leading}
       <Column gap={0} flex={1}>
         <Row gap={12}>
           <Text

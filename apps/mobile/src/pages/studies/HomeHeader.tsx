@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Avatar, getInitials } from "../../components/Avatar";
+import { Decoration } from "../../components/Decoration";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { Logo } from "../../components/Logo";
@@ -40,7 +41,11 @@ export function HomeHeader({ tabName }: { tabName: keyof HomeTabParamList }): Re
       title={t(`studies.tabs.${tabName}`)}
       subtitle={isCompact ? workspace.name : wideSubtitle}
       isProminent
-      leading={<Logo />}
+      leading={
+        <Decoration>
+          <Logo />
+        </Decoration>
+      }
       actions={
         <>
           {isCompact ? (

@@ -7,6 +7,7 @@ import type { OutboxItem, QuarantinedItem } from "../../domain/OutboxItem";
 import { useOutbox } from "../../hooks/useOutbox";
 import { formatItemText, formatItemTitle } from "./describeOutboxItem";
 import { getConflictingRecord } from "./listResolutions";
+import { OutboxItemIcon } from "./OutboxItemIcon";
 
 type DiscardDialogProps = { item: OutboxItem | QuarantinedItem; onClose: () => void };
 
@@ -25,6 +26,7 @@ export function DiscardDialog({ item, onClose }: DiscardDialogProps): ReactNode 
     >
       {"kind" in item && (
         <Card variant="inset">
+          {item.kind === "photo" && <OutboxItemIcon item={item} />}
           <LabeledValue label={formatItemTitle(item)} value={formatItemText(item)} />
         </Card>
       )}

@@ -29,6 +29,7 @@ export function OutboxItemIcon({ item }: { item: OutboxItem }): ReactNode {
     <AuthenticatedImage
       source={{ kind: "thumbnail", workspaceId, imageId: id, queuedPath: filePath }}
       accessibilityLabel={caption ?? formatItemTitle(item)}
+      isSmall
       style={styles.thumbnail}
     />
   );

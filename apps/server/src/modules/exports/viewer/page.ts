@@ -12,6 +12,7 @@ export const VIEWER_HTML = `<!doctype html>
   #container { position: absolute; inset: 0; overflow: auto }
   .pdfViewer { padding: 4px 0 72px }
   #container .page.loadingIcon::after { background: none }
+  #container .linkAnnotation > a:hover { background: #ea7600; box-shadow: none }
   nav { position: fixed; z-index: 9; bottom: 14px; left: 50%; translate: -50%; display: flex;
         align-items: center; width: max-content; max-width: 92vw; border-radius: 24px; background: #1c1917ee }
   button { flex: none; width: 48px; height: 48px; border: 0; background: none; color: inherit; font-size: 22px; cursor: pointer }
