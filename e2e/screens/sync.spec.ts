@@ -28,6 +28,8 @@ test("the screens of unsynced and refused work", async ({
   await takePhoto(page, LONG_NAMES.caption);
   await tour.checkState("offline-photos", "3 waiting");
   await tour.checkScreen("sync-waiting", "sync", "Waiting, oldest first");
+  // The list renders the last row only once the one above it is in view.
+  await getButton(page, "More").nth(1).scrollIntoViewIfNeeded();
   await getButton(page.getByRole("group", { name: "Photo" }), "More").click();
   await tour.checkDialog("sync-discard-photo", "Discard");
 

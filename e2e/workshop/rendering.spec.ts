@@ -29,7 +29,8 @@ test("a mark animates its switch and the ring without changing them in each fram
     const observer = new MutationObserver((records) => {
       counts.mutationCount += records.length;
       for (const { target } of records) {
-        for (const animation of (target as Element).getAnimations()) {
+        // The ring's entrance animation may still be running.
+        for (const animation of (target as Element).getAnimations().slice(-1)) {
           animation.onfinish = () => counts.durations.push(animation.effect.getTiming().duration);
         }
       }
