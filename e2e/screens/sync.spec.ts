@@ -32,6 +32,10 @@ test("the screens of unsynced and refused work", async ({
   await getButton(page, "More").nth(1).scrollIntoViewIfNeeded();
   await getButton(page.getByRole("group", { name: "Photo" }), "More").click();
   await tour.checkDialog("sync-discard-photo", "Discard");
+  await tour.press("Back");
+  await page.waitForURL(/\/photos/);
+  await tour.openPath("sync");
+  await page.getByText("Waiting, oldest first").waitFor();
 
   await api.sendMutations(engineer, study.id, [
     {
