@@ -1,7 +1,7 @@
 import { fillField } from "../accounts/controls";
 import { takePhoto } from "../photos/photoActions";
 import { signIn } from "../support/app";
-import { chooseOption, getButton } from "../workshop/workshopActions";
+import { chooseOption, getButton, getRegion } from "../workshop/workshopActions";
 import { LONG_NAMES } from "./longNames";
 import { addLongNameRecords } from "./longNameStudy";
 import { test } from "./tour";
@@ -32,9 +32,9 @@ test("the screens of unsynced and refused work", async ({
   await getButton(page, "More").nth(1).scrollIntoViewIfNeeded();
   await getButton(page.getByRole("group", { name: "Photo" }), "More").click();
   await tour.checkDialog("sync-discard-photo", "Discard");
-  await tour.press("Back");
-  await page.waitForURL(/\/photos/);
-  await tour.openPath("sync");
+  await getRegion(page, "Unsynced work")
+    .locator("div")
+    .evaluateAll((elements) => elements.forEach((element) => (element.scrollTop = 0)));
   await page.getByText("Waiting, oldest first").waitFor();
 
   await api.sendMutations(engineer, study.id, [
